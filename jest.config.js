@@ -1,0 +1,55 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [directory]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    directory.replace('./', '<rootDir>/').replace('*', '$1'),
+  ]),
+);
+
+// Packages that ship ES modules or untranspiled source.
+const TRANSPILED_PACKAGE_PREFIXES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@maplibre',
+  '@mapbox',
+  '@shopify',
+  '@exodus',
+  'encoding-sniffer',
+  'flatbush',
+  'flatqueue',
+  'd3-',
+  'internmap',
+];
+
+const commonOptions = {
+  moduleNameMapper,
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGE_PREFIXES.join('|')}))`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,test,dev,scripts,plugins}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/device/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,53 @@
+import type { LatLon } from '@core/geo/coordinates';
+
+import type { Profile, TrackGeometry, Waypoint } from './track';
+
+export interface Climb {
+  startM: number;
+  endM: number;
+  gainM: number;
+  averageGradePercent: number;
+}
+
+/** One passage of the track by a waypoint. An out-and-back passes most waypoints twice. */
+export interface WaypointPass {
+  waypoint: Waypoint;
+  distanceM: number;
+}
+
+/** A stored track, oriented in the direction of travel and ready to draw and follow. */
+export interface PreparedTrack {
+  id: string;
+  isReversed: boolean;
+  profile: Profile;
+  geometry: TrackGeometry;
+  distanceM: number;
+  hasElevation: boolean;
+  /** Indices into `geometry` of the simplified line to draw, one array per segment. */
+  lineIndices: number[][];
+  waypoints: Waypoint[];
+  /** Sorted by `distanceM`. */
+  waypointPasses: WaypointPass[];
+  /** Sorted by `startM`. */
+  climbs: Climb[];
+  /** The largest absolute smoothed grade. */
+  steepestGradePercent: number | null;
+}
+
+export interface TrackPosition extends LatLon {
+  distanceM: number;
+  eleM: number | null;
+  gradePercent: number | null;
+}
+
+/** What lies between two distances along a track. */
+export interface TrackInterval {
+  distanceM: number;
+  gainM: number | null;
+  durationS: number;
+}
+
+export interface ElevationSample {
+  distanceM: number;
+  eleM: number;
+}
