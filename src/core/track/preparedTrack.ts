@@ -1,5 +1,9 @@
 import type { LatLon } from '@core/geo/coordinates';
 
+import type { DistanceSeries } from './distanceSeries';
+import type { ElevationIndex } from './elevationIndex';
+import type { SmoothedProfile } from './smoothedProfile';
+import type { SpatialIndex } from './spatialIndex';
 import type { Profile, TrackGeometry, Waypoint } from './track';
 
 export interface Climb {
@@ -22,6 +26,10 @@ export interface PreparedTrack {
   profile: Profile;
   geometry: TrackGeometry;
   distanceM: number;
+  /** Gain, loss and estimated duration in the direction of travel. They equal the summary's. */
+  gainM: number | null;
+  lossM: number | null;
+  durationS: number;
   hasElevation: boolean;
   /** Indices into `geometry` of the simplified line to draw, one array per segment. */
   lineIndices: number[][];
@@ -30,8 +38,14 @@ export interface PreparedTrack {
   waypointPasses: WaypointPass[];
   /** Sorted by `startM`. */
   climbs: Climb[];
-  /** The largest absolute smoothed grade. */
+  /** The largest absolute smoothed grade over 100 m. */
   steepestGradePercent: number | null;
+  spatialIndex: SpatialIndex;
+  /** The remaining fields serve `trackQueries`. */
+  elevationIndex: ElevationIndex;
+  smoothedProfile: SmoothedProfile;
+  cumulativeGainM: DistanceSeries;
+  cumulativeDurationS: DistanceSeries;
 }
 
 export interface TrackPosition extends LatLon {
