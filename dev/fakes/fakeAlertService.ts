@@ -86,7 +86,7 @@ export function createFakeAlertService(): FakeAlertService {
         shownPromptCount: service.shownPromptCount + 1,
       });
     },
-    vibrate: () => update({ vibrationCount: service.vibrationCount + 1 }),
+    vibrate: async () => update({ vibrationCount: service.vibrationCount + 1 }),
     playBeep: async () => update({ beepCount: service.beepCount + 1 }),
     showNotification: async (notification) => show(notification),
     async scheduleNotification(notification, delayS) {

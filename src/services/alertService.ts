@@ -22,7 +22,7 @@ export interface AlertService {
   getNotificationPermission(): Promise<PermissionState>;
   requestNotificationPermission(): Promise<void>;
   /** Dependable only while the app is active. */
-  vibrate(): void;
+  vibrate(): Promise<void>;
   /** Sounds in silent mode and ducks other audio. Dependable only while the app is active. */
   playBeep(): Promise<void>;
   showNotification(notification: AlertNotification): Promise<void>;

@@ -7,6 +7,7 @@ export interface SystemService {
   uses24HourClock(): boolean;
   createUuid(): string;
   isAppActive(): boolean;
+  /** May repeat a value, as when the user closes the quick settings over the active app. */
   subscribeToAppActivity(listener: (isActive: boolean) => void): Unsubscribe;
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
