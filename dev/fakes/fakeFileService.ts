@@ -1,5 +1,7 @@
 import type { FileService, OutgoingFile, SourceFile } from '@services/fileService';
 
+import { createListenerSet } from './listenerSet';
+
 /** `content` is the file's bytes, its text (stored as UTF-8), or the error that reading throws. */
 export interface FakeFile {
   name: string | null;
@@ -43,14 +45,13 @@ function createSourceFile({ name, content }: FakeFile): SourceFile {
 export function createFakeFileService(options: FakeFileServiceOptions = {}): FakeFileService {
   const sharedFiles: SharedFile[] = [];
   const pickerResults: (FakeFile[] | Error)[] = [];
-  const listeners = new Set<(files: SourceFile[]) => void>();
+  const listeners = createListenerSet<SourceFile[]>();
   const undeliveredFiles: SourceFile[] = [];
   let freeByteCount = DEFAULT_FREE_BYTE_COUNT;
 
   function flushIncomingFiles(): void {
-    if (listeners.size === 0 || undeliveredFiles.length === 0) return;
-    const files = undeliveredFiles.splice(0);
-    listeners.forEach((listener) => listener(files));
+    if (listeners.getCount() === 0 || undeliveredFiles.length === 0) return;
+    listeners.emit(undeliveredFiles.splice(0));
   }
 
   return {
@@ -72,9 +73,9 @@ export function createFakeFileService(options: FakeFileServiceOptions = {}): Fak
       };
     },
     subscribeToIncomingFiles(listener) {
-      listeners.add(listener);
+      const unsubscribe = listeners.add(listener);
       flushIncomingFiles();
-      return () => void listeners.delete(listener);
+      return unsubscribe;
     },
     async shareFile({ chunks, ...description }) {
       let content = '';

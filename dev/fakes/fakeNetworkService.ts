@@ -1,5 +1,7 @@
 import type { NetworkService } from '@services/networkService';
 
+import { createListenerSet } from './listenerSet';
+
 /** A reply with `status` (200 by default), or `'stalled'` for a server that never replies. */
 type CannedResponse = { status?: number; body: string | Uint8Array } | 'stalled';
 
@@ -26,15 +28,14 @@ export function createFakeNetworkService({
 }: FakeNetworkServiceOptions = {}): FakeNetworkService {
   const requestedUrls: string[] = [];
   const responsesByUrl = new Map<string, CannedResponse>();
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const listeners = createListenerSet<boolean>();
   let isOnline = true;
 
   return {
     requestedUrls,
     subscribeToConnectivity(listener) {
-      listeners.add(listener);
       listener(isOnline);
-      return () => void listeners.delete(listener);
+      return listeners.add(listener);
     },
     async fetchUrl(url, signal) {
       requestedUrls.push(url);
@@ -50,7 +51,7 @@ export function createFakeNetworkService({
     },
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      listeners.forEach((listener) => listener(isOnline));
+      listeners.emit(isOnline);
     },
     setResponse(url, response) {
       responsesByUrl.set(url, response);

@@ -5,6 +5,8 @@ export interface SourceFile {
   name: string | null;
   /** Resolves to `'tooLarge'` without loading a file of more than `maxByteCount` bytes. */
   readBytes(maxByteCount: number): Promise<Uint8Array | 'tooLarge'>;
+  /** Deletes the copy that the system made for Senda, where there is one. Never throws. */
+  discard?(): void;
 }
 
 export interface OutgoingFile {
