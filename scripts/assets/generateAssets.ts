@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
+import playwrightConfig from '../../playwright.config';
 import { createSounds } from './createSounds';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
@@ -67,7 +68,9 @@ async function generateAssets(): Promise<void> {
   for (const [fileName, wav] of Object.entries(createSounds())) {
     writeFileSync(`${ASSET_DIRECTORY}/sounds/${fileName}`, wav);
   }
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({
+    executablePath: playwrightConfig.use?.launchOptions?.executablePath,
+  });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) await renderImage(page, image);
