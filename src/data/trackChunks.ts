@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import type { TrackContent, TrackGeometry } from '@core/track/track';
 import { findIndexAfter } from '@core/track/distanceSeries';
+import type { TrackContent, TrackGeometry } from '@core/track/track';
 import { POSITION_UNITS_PER_DEGREE } from '@core/track/trackGeometry';
 
-/** With these limits a chunk stays under 1 MB whatever its values are. */
+/** Import cuts waypoint texts to 80 characters, so these keep any chunk under 1 MB. */
 const POINTS_PER_CHUNK = 10_000;
-const WAYPOINTS_PER_CHUNK = 200;
-const MAX_WAYPOINT_TEXT_LENGTH = 200;
+const WAYPOINTS_PER_CHUNK = 400;
 
 const ELEVATION_UNITS_PER_METRE = 10;
 const TIME_UNITS_PER_MS = 1 / 1000;
@@ -46,7 +45,7 @@ export const trackChunkSchema = z
 
 type TrackChunk = z.infer<typeof trackChunkSchema>;
 
-export type TrackColumns = Omit<TrackGeometry, 'cumDistM'>;
+type TrackColumns = Omit<TrackGeometry, 'cumDistM'>;
 
 export function getChunkCount({ geometry, waypoints }: TrackContent): number {
   return Math.ceil(
@@ -71,13 +70,7 @@ export function encodeChunk(content: TrackContent, chunkIndex: number): TrackChu
       findIndexAfter(segmentStartIndices, start - 1),
       findIndexAfter(segmentStartIndices, end - 1),
     ),
-    waypoints: content.waypoints
-      .slice(waypointStart, waypointStart + WAYPOINTS_PER_CHUNK)
-      .map((waypoint) => ({
-        ...waypoint,
-        name: waypoint.name.slice(0, MAX_WAYPOINT_TEXT_LENGTH),
-        symbol: waypoint.symbol.slice(0, MAX_WAYPOINT_TEXT_LENGTH),
-      })),
+    waypoints: content.waypoints.slice(waypointStart, waypointStart + WAYPOINTS_PER_CHUNK),
   };
 }
 

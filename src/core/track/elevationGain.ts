@@ -3,7 +3,6 @@ import { forEachRange, type Checkpoint } from '@core/scheduling/checkpoint';
 import type { DistanceSeries } from './distanceSeries';
 import type { ElevationRun } from './elevationRuns';
 
-const AVERAGE_RADIUS = 2;
 /** 3 m, less a margin so that floating-point error cannot hide a change of exactly 3 m. */
 const MIN_CHANGE_M = 3 - 1e-9;
 
@@ -23,10 +22,11 @@ export async function computeElevationGain(
   let gainM = 0;
   let lossM = 0;
   for (const { distancesM, elevationsM } of runs) {
-    let referenceM = getMovingAverage(elevationsM, 0);
-    await forEachRange(1, elevationsM.length, checkpoint, (start, end) => {
+    const { length } = elevationsM;
+    let referenceM = getMovingAverage(elevationsM, 0, length);
+    await forEachRange(1, length, checkpoint, (start, end) => {
       for (let index = start; index < end; index++) {
-        const averageM = getMovingAverage(elevationsM, index);
+        const averageM = getMovingAverage(elevationsM, index, length);
         const changeM = averageM - referenceM;
         if (changeM >= MIN_CHANGE_M) {
           gainDistancesM.push(distancesM[index - 1]!, distancesM[index]!);
@@ -43,11 +43,12 @@ export async function computeElevationGain(
   return { gainM, lossM, cumulativeGainM: { distancesM: gainDistancesM, values: gainValuesM } };
 }
 
-/** The window is truncated at both ends of `values`. */
-function getMovingAverage(values: Float64Array, centerIndex: number): number {
-  const start = Math.max(0, centerIndex - AVERAGE_RADIUS);
-  const end = Math.min(values.length, centerIndex + AVERAGE_RADIUS + 1);
-  let sum = 0;
-  for (let index = start; index < end; index++) sum += values[index]!;
-  return sum / (end - start);
+/** The 5-point window is truncated at both ends of `values`. */
+function getMovingAverage(values: Float64Array, index: number, length: number): number {
+  if (index >= 2 && index + 2 < length) {
+    const leadingSum = values[index - 2]! + values[index - 1]! + values[index]!;
+    return (leadingSum + values[index + 1]! + values[index + 2]!) / 5;
+  }
+  const truncated = values.subarray(Math.max(0, index - 2), index + 3);
+  return truncated.reduce((sum, value) => sum + value) / truncated.length;
 }

@@ -23,52 +23,61 @@ export async function buildElevationIndex(
   geometry: TrackGeometry,
   checkpoint: Checkpoint,
 ): Promise<ElevationIndex> {
-  const elevationsM = await interpolateMissingElevations(geometry, checkpoint);
+  const elevationsM = geometry.elevationsM.includes(NaN)
+    ? await interpolateMissingElevations(geometry, checkpoint)
+    : geometry.elevationsM;
   const blocks: Extremes[] = [];
-  const elevationIndex = { elevationsM, blocks };
   await forEachRange(0, elevationsM.length, checkpoint, (_start, end) => {
     while ((blocks.length + 1) * BLOCK_LENGTH <= end) {
       const blockStart = blocks.length * BLOCK_LENGTH;
-      blocks.push(findExtremes(elevationIndex, blockStart, blockStart + BLOCK_LENGTH));
+      blocks.push(scanExtremes(elevationsM, blockStart, blockStart + BLOCK_LENGTH));
     }
   });
-  return elevationIndex;
+  return { elevationsM, blocks };
 }
 
 /** Returns the indices of the lowest and highest point in [start, end), ascending and distinct. */
 export function findExtremeIndices(
-  elevationIndex: ElevationIndex,
+  { elevationsM, blocks }: ElevationIndex,
   start: number,
   end: number,
 ): number[] {
-  const { lowestIndex, highestIndex } = findExtremes(elevationIndex, start, end);
-  if (lowestIndex === NO_INDEX) return [];
+  const firstBlock = Math.ceil(start / BLOCK_LENGTH);
+  const endBlock = Math.max(firstBlock, Math.floor(end / BLOCK_LENGTH));
+  const parts = [
+    scanExtremes(elevationsM, start, Math.min(end, firstBlock * BLOCK_LENGTH)),
+    ...blocks.slice(firstBlock, endBlock),
+    scanExtremes(elevationsM, endBlock * BLOCK_LENGTH, end),
+  ].filter((part) => part.lowestIndex !== NO_INDEX);
+  if (parts.length === 0) return [];
+  let { lowestIndex, highestIndex } = parts[0]!;
+  for (const part of parts) {
+    if (elevationsM[part.lowestIndex]! < elevationsM[lowestIndex]!) lowestIndex = part.lowestIndex;
+    if (elevationsM[part.highestIndex]! > elevationsM[highestIndex]!) {
+      highestIndex = part.highestIndex;
+    }
+  }
   if (lowestIndex === highestIndex) return [lowestIndex];
   return [Math.min(lowestIndex, highestIndex), Math.max(lowestIndex, highestIndex)];
 }
 
-function findExtremes({ elevationsM, blocks }: ElevationIndex, start: number, end: number) {
-  const extremes: Extremes = { lowestIndex: NO_INDEX, highestIndex: NO_INDEX };
+function scanExtremes(elevationsM: Float64Array, start: number, end: number): Extremes {
+  let lowestIndex = NO_INDEX;
+  let highestIndex = NO_INDEX;
   let lowestM = Infinity;
   let highestM = -Infinity;
-  let index = start;
-  while (index < end) {
-    const isBlockInRange = index % BLOCK_LENGTH === 0 && index + BLOCK_LENGTH <= end;
-    const block = isBlockInRange ? blocks[index / BLOCK_LENGTH] : undefined;
-    const lowIndex = block ? block.lowestIndex : index;
-    const highIndex = block ? block.highestIndex : index;
-    index += block ? BLOCK_LENGTH : 1;
-    if (lowIndex === NO_INDEX) continue;
-    if (elevationsM[lowIndex]! < lowestM) {
-      lowestM = elevationsM[lowIndex]!;
-      extremes.lowestIndex = lowIndex;
+  for (let index = start; index < end; index++) {
+    const elevationM = elevationsM[index]!;
+    if (elevationM < lowestM) {
+      lowestM = elevationM;
+      lowestIndex = index;
     }
-    if (elevationsM[highIndex]! > highestM) {
-      highestM = elevationsM[highIndex]!;
-      extremes.highestIndex = highIndex;
+    if (elevationM > highestM) {
+      highestM = elevationM;
+      highestIndex = index;
     }
   }
-  return extremes;
+  return { lowestIndex, highestIndex };
 }
 
 async function interpolateMissingElevations(

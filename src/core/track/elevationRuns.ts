@@ -14,26 +14,34 @@ export async function collectElevationRuns(
   geometry: TrackGeometry,
   checkpoint: Checkpoint,
 ): Promise<ElevationRun[]> {
-  const { cumDistM, elevationsM } = geometry;
-  const knownDistancesM = new Float64Array(cumDistM.length);
-  const knownElevationsM = new Float64Array(cumDistM.length);
   const runs: ElevationRun[] = [];
-  let knownCount = 0;
-  for (const segment of getSegmentRanges(geometry)) {
-    const runStart = knownCount;
-    await forEachRange(segment.start, segment.end, checkpoint, (start, end) => {
-      for (let index = start; index < end; index++) {
-        const elevationM = elevationsM[index]!;
-        if (Number.isNaN(elevationM)) continue;
-        knownDistancesM[knownCount] = cumDistM[index]!;
-        knownElevationsM[knownCount++] = elevationM;
-      }
-    });
-    if (knownCount === runStart) continue;
-    runs.push({
-      distancesM: knownDistancesM.subarray(runStart, knownCount),
-      elevationsM: knownElevationsM.subarray(runStart, knownCount),
-    });
+  for (const { start, end } of getSegmentRanges(geometry)) {
+    const points = {
+      distancesM: geometry.cumDistM.subarray(start, end),
+      elevationsM: geometry.elevationsM.subarray(start, end),
+    };
+    const run = points.elevationsM.includes(NaN)
+      ? await dropMissingElevations(points, checkpoint)
+      : points;
+    if (run.elevationsM.length > 0) runs.push(run);
+    await checkpoint();
   }
   return runs;
+}
+
+async function dropMissingElevations(points: ElevationRun, checkpoint: Checkpoint) {
+  const distancesM = points.distancesM.slice();
+  const elevationsM = points.elevationsM.slice();
+  let knownCount = 0;
+  await forEachRange(0, elevationsM.length, checkpoint, (start, end) => {
+    for (let index = start; index < end; index++) {
+      if (Number.isNaN(elevationsM[index])) continue;
+      distancesM[knownCount] = distancesM[index]!;
+      elevationsM[knownCount++] = elevationsM[index]!;
+    }
+  });
+  return {
+    distancesM: distancesM.subarray(0, knownCount),
+    elevationsM: elevationsM.subarray(0, knownCount),
+  };
 }

@@ -42,7 +42,7 @@ export async function prepareTrack(
     lossM: isReversed ? summary.gainM : summary.lossM,
     durationS: summary.estimatedDurationsS[profile][isReversed ? 'reversed' : 'forward'],
     hasElevation: elevationRuns.length > 0,
-    lineIndices: await simplifyLine(geometry, checkpoint),
+    lineIndices: await simplifyLine(orientedGeometry, checkpoint),
     waypoints: content.waypoints,
     waypointPasses: await findWaypointPasses(content.waypoints, spatialIndex, checkpoint),
     climbs: await findClimbs(smoothedProfile, checkpoint),

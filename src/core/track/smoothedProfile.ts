@@ -11,8 +11,8 @@ import type { ElevationRun } from './elevationRuns';
 export type SmoothedProfile = DistanceSeries;
 
 const MIN_STEP_M = 25;
-/** Bounds the work on tracks over 500 km, whose steps grow instead. */
-const MAX_STEP_COUNT = 20_000;
+/** Bounds the work on tracks over 250 km, whose steps grow instead. */
+const MAX_STEP_COUNT = 10_000;
 const WINDOW_RADIUS_STEPS = 2;
 /** Over a shorter run, a grade would measure only elevation noise. */
 const MIN_RUN_LENGTH_M = 20;
@@ -59,20 +59,23 @@ async function integrateElevation(
   checkpoint: Checkpoint,
 ): Promise<Float64Array> {
   const areas = new Float64Array(stepCount + 1);
-  const startM = distancesM[0]!;
   let area = 0;
   let step = 1;
+  let boundaryM = distancesM[0]! + stepM;
   await forEachRange(1, distancesM.length, checkpoint, (start, end) => {
+    let fromM = distancesM[start - 1]!;
+    let fromElevationM = elevationsM[start - 1]!;
     for (let index = start; index < end; index++) {
-      const fromM = distancesM[index - 1]! - startM;
-      const lengthM = distancesM[index]! - startM - fromM;
-      const fromElevationM = elevationsM[index - 1]!;
-      const riseM = elevationsM[index]! - fromElevationM;
-      for (; lengthM > 0 && step < stepCount && step * stepM <= fromM + lengthM; step++) {
-        const offsetM = step * stepM - fromM;
-        areas[step] = area + offsetM * (fromElevationM + (riseM * offsetM) / lengthM / 2);
+      const toM = distancesM[index]!;
+      const toElevationM = elevationsM[index]!;
+      for (; boundaryM < toM && step < stepCount; boundaryM += stepM) {
+        const offsetM = boundaryM - fromM;
+        const slope = (toElevationM - fromElevationM) / (toM - fromM);
+        areas[step++] = area + offsetM * (fromElevationM + (slope * offsetM) / 2);
       }
-      area += lengthM * (fromElevationM + riseM / 2);
+      area += ((toM - fromM) * (fromElevationM + toElevationM)) / 2;
+      fromM = toM;
+      fromElevationM = toElevationM;
     }
   });
   areas[stepCount] = area;

@@ -2,6 +2,7 @@ import simplify from 'simplify-js';
 
 import { getBoundsCenter, unwrapLon, type Bounds } from '@core/geo/coordinates';
 import { projectToMercator, type MercatorPoint } from '@core/geo/mercator';
+import type { Checkpoint } from '@core/scheduling/checkpoint';
 
 import { findIndexAfter } from './distanceSeries';
 import type { TrackGeometry, TrackOutline } from './track';
@@ -11,12 +12,16 @@ const BOX_SIZE = 100;
 const MAX_POINT_COUNT = 100;
 /** A segment keeps at least its two ends, so this must stay below half of `MAX_POINT_COUNT`. */
 const MAX_SEGMENT_COUNT = 40;
-const SAMPLE_COUNT = 1000;
+const SAMPLE_COUNT = 500;
 const INITIAL_TOLERANCE = 0.5;
 const TOLERANCE_GROWTH = 1.4;
 
 /** Returns the track's shape in Web Mercator, centred in the box with its aspect ratio kept. */
-export function createTrackOutline(geometry: TrackGeometry, bounds: Bounds): TrackOutline {
+export async function createTrackOutline(
+  geometry: TrackGeometry,
+  bounds: Bounds,
+  checkpoint: Checkpoint,
+): Promise<TrackOutline> {
   const projectToBox = createBoxProjection(bounds);
   let lines = selectLongestSegments(geometry).map((segment) =>
     sampleSegment(geometry, segment).map((index) =>
@@ -25,6 +30,7 @@ export function createTrackOutline(geometry: TrackGeometry, bounds: Bounds): Tra
   );
   let tolerance = INITIAL_TOLERANCE;
   do {
+    await checkpoint();
     lines = lines.map((line) => simplify(line, tolerance));
     tolerance *= TOLERANCE_GROWTH;
   } while (lines.flat().length > MAX_POINT_COUNT);

@@ -44,7 +44,7 @@ export async function computeTrackStatistics(
     bounds,
     start,
     end,
-    outline: createTrackOutline(geometry, bounds),
+    outline: await createTrackOutline(geometry, bounds, checkpoint),
     estimatedDurationsS: {
       hiking: await estimateBothDirections(smoothedProfile, 'hiking', checkpoint),
       cycling: await estimateBothDirections(smoothedProfile, 'cycling', checkpoint),
