@@ -24,6 +24,8 @@ function startExpo(port) {
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
+      // Without it, Expo downloads React Native DevTools and announces itself over Bonjour.
+      EXPO_UNSTABLE_HEADLESS: '1',
     },
   });
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -15,7 +15,7 @@ import type { Conditions } from './conditions';
 const IDLE_POSITION: LatLon = { lat: 28.16521, lon: 85.34282 };
 const FAR_AWAY_OFFSET = { distanceM: 3000, bearingDeg: 225 };
 const GOOD_ACCURACY_M = 5;
-const WEAK_ACCURACY_M = 120;
+const WEAK_ACCURACY_M = 60;
 const APPROXIMATE_ACCURACY_M = 2000;
 const HEADING_BASELINE_M = 10;
 const CANDIDATE_BEARINGS_DEG = Array.from({ length: 72 }, (_, index) => index * 5);
