@@ -101,7 +101,9 @@ export function createFollowStore(
     acknowledgeMapRequest: () => set({ isMapRequested: false }),
     processBackgroundFixes: (fixes) =>
       runAction(async () => {
-        await lifecycle.resumeFollow();
+        // On screen, a failed follow waits for the user's retry instead of reloading at each fix.
+        const isAwaitingRetry = get().status === 'failed' && runtime.getState().isAppActive;
+        if (!isAwaitingRetry) await lifecycle.resumeFollow();
         await pipeline.processFixes(fixes);
       }),
   }));

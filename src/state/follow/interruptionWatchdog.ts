@@ -52,5 +52,10 @@ export function createInterruptionWatchdog(context: FollowContext) {
     );
   }
 
+  // The scheduled content follows the language and the two toggles.
+  settings.subscribe(() => {
+    if (scheduledAtMs !== null) void scheduleNotification();
+  });
+
   return { scheduleNotification, postponeNotification, cancelNotification };
 }

@@ -35,7 +35,7 @@ export function createPermissionStore({
   system,
 }: Pick<Services, 'location' | 'alerts' | 'system'>): PermissionStore {
   const enqueueCheck = createSerialQueue();
-  const pendingPrompts = new Set<PermissionName>();
+  const pendingRequests = new Map<PermissionName, Promise<void>>();
   const showPrompt: Record<PermissionName, () => Promise<void>> = {
     foregroundLocation: () => location.requestForegroundPermission(),
     backgroundLocation: () => location.requestBackgroundPermission(),
@@ -54,16 +54,20 @@ export function createPermissionStore({
     return logRejection('check the permissions', enqueueCheck(checkPermissions));
   }
 
+  async function runRequest(name: PermissionName): Promise<void> {
+    await logRejection(`request the ${name} permission`, showPrompt[name]());
+    await refreshPermissions();
+    pendingRequests.delete(name);
+  }
+
   const store = createStore<PermissionStoreState>(() => ({
     permissions: null,
     hasBackgroundTaskFailed: false,
     refreshPermissions,
-    async requestPermission(name) {
-      if (pendingPrompts.has(name)) return;
-      pendingPrompts.add(name);
-      await logRejection(`request the ${name} permission`, showPrompt[name]());
-      pendingPrompts.delete(name);
-      await refreshPermissions();
+    requestPermission(name) {
+      const request = pendingRequests.get(name) ?? runRequest(name);
+      pendingRequests.set(name, request);
+      return request;
     },
     openLocationSettings: () =>
       logRejection('open the location settings', location.openLocationSettings()),

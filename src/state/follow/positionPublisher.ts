@@ -1,5 +1,6 @@
 import type { Fix } from '@core/follow/fix';
 import type { FollowSession } from '@core/follow/followSession';
+import { MAX_ACCURACY_TOLERANCE_M } from '@core/follow/offTrackAlert';
 import type { Motion } from '@core/follow/speed';
 
 import type { FollowContext } from './followContext';
@@ -7,8 +8,6 @@ import type { GpsStatus } from './positionStore';
 
 /** Four missed fixes at the slowest cadence. */
 const GPS_LOST_TIMEOUT_MS = 20_000;
-/** Above this, the off-track rule no longer allows for the whole error of a fix. */
-const WEAK_ACCURACY_M = 30;
 
 const MIN_HEADING_INTERVAL_MS = 200;
 const MIN_HEADING_CHANGE_DEG = 3;
@@ -31,7 +30,8 @@ export function createPositionPublisher({ runtime, position }: FollowContext) {
   function getGpsStatus(recentFix: Fix | undefined): GpsStatus {
     if (!isWatching) return 'off';
     if (recentFix === undefined) return hasAcquiredFix ? 'lost' : 'waiting';
-    return (recentFix.accuracyM ?? 0) > WEAK_ACCURACY_M ? 'weak' : 'good';
+    // Weak means that the off-track rule no longer allows for the whole error of the fix.
+    return (recentFix.accuracyM ?? 0) > MAX_ACCURACY_TOLERANCE_M ? 'weak' : 'good';
   }
 
   function publish(): void {
