@@ -1,4 +1,4 @@
-import { getHaversineM } from '@core/geo/coordinates';
+import { getHaversineM, type LatLon } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 
 import type { Fix } from './fix';
@@ -7,8 +7,9 @@ import type { FollowSession } from './followSession';
 const MAX_REMAINING_M = 30;
 const MAX_END_DISTANCE_M = 50;
 const MIN_COVERED_M = 100;
-/** A short walk from the start and back also ends at the end of a loop. */
-const MIN_LOOP_COVERED_M = 1000;
+/** A short walk from the start and back also ends at the end of a closed track. */
+const MIN_CLOSED_COVERED_M = 1000;
+const MAX_CLOSED_GAP_M = 100;
 const RESUME_DISTANCE_M = 200;
 
 /** Moves a session between `following` and `arrived`. `fix` must be on the track. */
@@ -26,19 +27,29 @@ export function updateArrival(
   return session;
 }
 
-function hasArrived({ progressM, coveredM }: FollowSession, fix: Fix, track: PreparedTrack) {
-  const { lats, lons } = track.geometry;
-  const endIndex = lats.length - 1;
-  const minCoveredM = track.isLoop ? MIN_LOOP_COVERED_M : MIN_COVERED_M;
+function hasArrived(session: FollowSession, fix: Fix, track: PreparedTrack): boolean {
+  const minCoveredM = isClosed(track) ? MIN_CLOSED_COVERED_M : MIN_COVERED_M;
   return (
-    track.distanceM - progressM <= MAX_REMAINING_M &&
-    coveredM >= Math.min(minCoveredM, track.distanceM / 2) &&
-    getHaversineM(fix.lat, fix.lon, lats[endIndex]!, lons[endIndex]!) <= MAX_END_DISTANCE_M
+    track.distanceM - session.progressM <= MAX_REMAINING_M &&
+    session.coveredM >= Math.min(minCoveredM, track.distanceM / 2) &&
+    getDistanceToEndM(fix, track) <= MAX_END_DISTANCE_M
   );
 }
 
-/** The end of a loop is also its start, so the user can leave it along the track both ways. */
+/** The user can leave the end of a closed track along its last part or along its first. */
 function hasResumed({ progressM }: FollowSession, track: PreparedTrack): boolean {
   const remainingM = track.distanceM - progressM;
-  return (track.isLoop ? Math.min(remainingM, progressM) : remainingM) >= RESUME_DISTANCE_M;
+  const fromEndM = isClosed(track) ? Math.min(remainingM, progressM) : remainingM;
+  return fromEndM >= RESUME_DISTANCE_M;
+}
+
+/** Returns true for a loop or an out-and-back. */
+function isClosed(track: PreparedTrack): boolean {
+  const { lats, lons } = track.geometry;
+  return getDistanceToEndM({ lat: lats[0]!, lon: lons[0]! }, track) <= MAX_CLOSED_GAP_M;
+}
+
+function getDistanceToEndM({ lat, lon }: LatLon, { geometry }: PreparedTrack): number {
+  const endIndex = geometry.lats.length - 1;
+  return getHaversineM(lat, lon, geometry.lats[endIndex]!, geometry.lons[endIndex]!);
 }

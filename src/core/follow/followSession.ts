@@ -2,17 +2,12 @@ import type { LatLon } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 
 import type { Fix } from './fix';
+import type { ProgressHypothesis } from './progressHypothesis';
 
 export const FOLLOW_PHASES = ['starting', 'approaching', 'following', 'arrived'] as const;
 
 /** `starting` lasts until a fix shows whether the track is within 1 km: normally the first. */
 export type FollowPhase = (typeof FOLLOW_PHASES)[number];
-
-/** A distance along the track where the user may be. A lower `cost` is more likely. */
-export interface ProgressHypothesis {
-  distanceM: number;
-  cost: number;
-}
 
 /** The way from the last fix to the track, or to the next segment from inside a gap. */
 export interface TrackGuidance {
@@ -107,7 +102,7 @@ export function reverseFollowSession(
     startedAt: hasArrived ? nowMs : session.startedAt,
     arrivedAt: null,
     progressM,
-    progressHypotheses: hasProgress ? [{ distanceM: progressM, cost: 0 }] : [],
+    progressHypotheses: hasProgress ? [{ distanceM: progressM, velocityMps: 0, cost: 0 }] : [],
     coveredM: session.backtrackM,
     backtrackM: 0,
     // The segment after a gap depends on the direction; the next fix finds it.

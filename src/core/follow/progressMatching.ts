@@ -1,47 +1,47 @@
-import { getDistanceM, type LatLon } from '@core/geo/coordinates';
+import { getDistanceM } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 import { findMatchesWithin, type TrackMatch } from '@core/track/spatialIndex';
 import { getTrackPosition } from '@core/track/trackQueries';
 
 import type { Fix } from './fix';
-import type { FollowSession, ProgressHypothesis } from './followSession';
-
-/*
- * An online Viterbi search. Each pass of the track near a fix is a hypothesis, whose cost is that
- * of the cheapest way to reach it from the hypotheses of the previous fix. Costs are scaled so
- * that moving 1 m backwards along one leg, and so forwards along an overlapping leg, separates
- * the two by 1. These terms telescope, so GPS noise cancels out instead of accumulating.
- */
+import type { FollowSession } from './followSession';
+import { advanceHypothesis, getContinuity, type ProgressHypothesis } from './progressHypothesis';
 
 interface ProgressMatch {
+  progressM: number;
   /** Sorted by cost, which is 0 for the first. */
   hypotheses: ProgressHypothesis[];
   /** The signed movement along the track, or 0 when the progress jumped. */
   advanceM: number;
 }
 
-type LocatedHypothesis = ProgressHypothesis & { position: LatLon };
-
+const START_HYPOTHESIS: ProgressHypothesis = { distanceM: 0, velocityMps: 0, cost: 0 };
+const MAX_HYPOTHESIS_COUNT = 8;
 const SEARCH_MARGIN_M = 45;
 const PASS_SEPARATION_M = 3;
-const MAX_HYPOTHESIS_COUNT = 8;
 
-const DIRECTION_COST_PER_M = 0.5;
-const DETOUR_COST_PER_M = 0.7;
-const DEVIATION_COST_PER_M = 0.5;
-const NEXT_PASS_JUMP_COST = 60;
-const JUMP_COST = 100;
-
-/** Passes whose deviations differ by less are tied: the track's own points are noisy too. */
+const JUMP_COST = 80;
+/** Added to a jump to any pass but the next, so that a tie goes to the earliest. */
+const SKIPPED_PASS_COST = 40;
+const AMBIGUOUS_COST = 50;
 const TIE_TOLERANCE_M = 12;
-/** Fixes closer in time share most of their error, so they count as partial evidence. */
-const INDEPENDENT_FIX_INTERVAL_MS = 5000;
-/** Over a longer step, the user may have turned around unseen. */
-const MAX_CONTINUOUS_STEP_M = 120;
+
+const DEVIATION_COST_PER_SQUARE_M = 0.02;
+/** A pass that is this much farther than the nearest is unlikely to be explained by noise. */
+const PLAUSIBLE_EXCESS_M = 18;
+const IMPLAUSIBLE_EXCESS_COST_PER_M = 3;
+/** Fixes closer in time share most of their error, so each counts as partial evidence. */
+const INDEPENDENT_FIX_INTERVAL_S = 5;
+const MIN_ELAPSED_S = 1;
+
 const ALONG_TRACK_NOISE_M = 50;
 const MAX_SINUOSITY = 2;
 
-/** `deviationM` is the distance from `fix` to the nearest point of `track`. */
+/**
+ * One step of an online Viterbi search. Each pass of the track near `fix` becomes a hypothesis,
+ * reached in the cheapest way: from a hypothesis of the previous fix, or by a jump.
+ * `deviationM` is the distance from `fix` to the nearest point of `track`.
+ */
 export function matchProgress(
   session: FollowSession,
   fix: Fix,
@@ -49,44 +49,60 @@ export function matchProgress(
   track: PreparedTrack,
 ): ProgressMatch {
   const hasProgress = session.progressHypotheses.length > 0;
-  const origins = (hasProgress ? session.progressHypotheses : [{ distanceM: 0, cost: 0 }]).map(
-    ({ distanceM, cost }) => ({ distanceM, cost, position: getTrackPosition(track, distanceM) }),
-  );
+  const origins = hasProgress ? session.progressHypotheses : [START_HYPOTHESIS];
   const current = origins[0]!;
+  const elapsedS = getElapsedS(fix, session.lastFixAt);
   const radiusM = deviationM + SEARCH_MARGIN_M;
   const passes = findMatchesWithin(track.spatialIndex, fix, radiusM, PASS_SEPARATION_M);
-  const nextPass = findNextPass(passes, current.distanceM, deviationM);
-  const evidenceWeight = getEvidenceWeight(fix, session.lastFixAt);
+  const nextPass = findNextPass(passes, session.progressM, deviationM);
+  const jumpCost = JUMP_COST * getContinuity(elapsedS);
 
-  const candidates = passes
-    .map((pass) => {
-      const jumpCost = pass === nextPass ? NEXT_PASS_JUMP_COST : JUMP_COST;
-      const pathCost = Math.min(jumpCost, ...origins.map((origin) => getPathCost(origin, pass)));
-      const excessM = Math.max(0, pass.deviationM - deviationM - TIE_TOLERANCE_M);
-      const cost = pathCost + evidenceWeight * excessM * DEVIATION_COST_PER_M;
-      return { distanceM: pass.distanceM, cost, position: pass };
-    })
-    .sort((first, second) => first.cost - second.cost);
+  const candidates = passes.map((pass) => {
+    let hypothesis: ProgressHypothesis = {
+      distanceM: pass.distanceM,
+      velocityMps: Math.abs(current.velocityMps),
+      cost: pass === nextPass ? jumpCost : jumpCost + SKIPPED_PASS_COST,
+    };
+    for (const origin of origins) {
+      const advanced = advanceHypothesis(origin, pass.distanceM, elapsedS);
+      if (advanced.cost < hypothesis.cost) hypothesis = advanced;
+    }
+    return {
+      pass,
+      hypothesis,
+      cost: hypothesis.cost + getDeviationCost(pass, deviationM, elapsedS),
+    };
+  });
+  candidates.sort((first, second) => first.cost - second.cost);
   const best = candidates[0]!;
   const hypotheses = candidates
     .slice(0, MAX_HYPOTHESIS_COUNT)
-    .map(({ distanceM, cost }) => ({ distanceM, cost: cost - best.cost }));
+    .map(({ hypothesis, cost }) => ({ ...hypothesis, cost: cost - best.cost }));
 
-  if (!hasProgress) return { hypotheses, advanceM: 0 };
-  if (!isJump(current, best)) return { hypotheses, advanceM: best.distanceM - current.distanceM };
-  // The fix may be an outlier, so the next one can still continue from the previous progress.
-  if (best.cost >= NEXT_PASS_JUMP_COST)
-    hypotheses.splice(1, 0, { distanceM: current.distanceM, cost: 0 });
-  return { hypotheses, advanceM: 0 };
+  const progressM = best.pass.distanceM;
+  const advanceM = hasProgress ? getAdvanceM(track, session.progressM, best.pass) : 0;
+  if (advanceM !== null) return { progressM, hypotheses, advanceM };
+  // A jump may come from an outlier, so the next fix can still continue the previous hypothesis.
+  if (best.cost >= jumpCost) hypotheses.splice(1, 0, current);
+  return { progressM, hypotheses, advanceM: 0 };
 }
 
 /** Returns true when another hypothesis is about as likely as the first. */
 export function isProgressAmbiguous(hypotheses: ProgressHypothesis[]): boolean {
-  return (hypotheses[1]?.cost ?? Infinity) < NEXT_PASS_JUMP_COST;
+  return (hypotheses[1]?.cost ?? Infinity) < AMBIGUOUS_COST;
+}
+
+function getElapsedS({ timestamp }: Fix, lastFixAt: number | null): number {
+  if (lastFixAt === null) return INDEPENDENT_FIX_INTERVAL_S;
+  return Math.max(MIN_ELAPSED_S, (timestamp - lastFixAt) / 1000);
 }
 
 /** Of the passes tied for nearest, returns the first that is not behind `progressM`. */
-function findNextPass(passes: TrackMatch[], progressM: number, deviationM: number) {
+function findNextPass(
+  passes: TrackMatch[],
+  progressM: number,
+  deviationM: number,
+): TrackMatch | undefined {
   const tiedPasses = passes.filter((pass) => pass.deviationM <= deviationM + TIE_TOLERANCE_M);
   return (
     tiedPasses.find((pass) => pass.distanceM >= progressM - ALONG_TRACK_NOISE_M) ??
@@ -94,23 +110,17 @@ function findNextPass(passes: TrackMatch[], progressM: number, deviationM: numbe
   );
 }
 
-function getEvidenceWeight({ timestamp }: Fix, lastFixAt: number | null): number {
-  if (lastFixAt === null) return 1;
-  return Math.min(1, Math.abs(timestamp - lastFixAt) / INDEPENDENT_FIX_INTERVAL_MS);
+/** Returns the cost of `pass` being farther from the fix than the nearest point is. */
+function getDeviationCost(pass: TrackMatch, deviationM: number, elapsedS: number): number {
+  const gaussianCost = (pass.deviationM ** 2 - deviationM ** 2) * DEVIATION_COST_PER_SQUARE_M;
+  const implausibleM = Math.max(0, pass.deviationM - deviationM - PLAUSIBLE_EXCESS_M);
+  const weight = Math.min(1, elapsedS / INDEPENDENT_FIX_INTERVAL_S);
+  return weight * (gaussianCost + implausibleM * IMPLAUSIBLE_EXCESS_COST_PER_M);
 }
 
-/** Returns the cost of reaching `pass` along the track from `origin`. */
-function getPathCost(origin: LocatedHypothesis, pass: TrackMatch): number {
-  const chordM = getDistanceM(origin.position, pass);
-  if (chordM > MAX_CONTINUOUS_STEP_M) return Infinity;
-  const advanceM = pass.distanceM - origin.distanceM;
-  const directM = Math.min(chordM, Math.abs(advanceM));
-  const detourM = Math.abs(advanceM) - directM;
-  const directionCost = -Math.sign(advanceM) * directM * DIRECTION_COST_PER_M;
-  return origin.cost + directionCost + detourM * DETOUR_COST_PER_M;
-}
-
-function isJump(from: LocatedHypothesis, to: LocatedHypothesis): boolean {
-  const chordM = getDistanceM(from.position, to.position);
-  return Math.abs(to.distanceM - from.distanceM) > chordM * MAX_SINUOSITY + ALONG_TRACK_NOISE_M;
+/** Returns null when `pass` is much farther from `fromM` along the track than in a straight line. */
+function getAdvanceM(track: PreparedTrack, fromM: number, pass: TrackMatch): number | null {
+  const advanceM = pass.distanceM - fromM;
+  const chordM = getDistanceM(getTrackPosition(track, fromM), pass);
+  return Math.abs(advanceM) <= chordM * MAX_SINUOSITY + ALONG_TRACK_NOISE_M ? advanceM : null;
 }

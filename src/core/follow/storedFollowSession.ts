@@ -12,7 +12,9 @@ export const storedFollowSessionSchema = z.object({
   arrivedAt: z.number().nullable(),
   lastFixAt: z.number().nullable(),
   progressM: z.number(),
-  progressHypotheses: z.array(z.object({ distanceM: z.number(), cost: z.number() })),
+  progressHypotheses: z.array(
+    z.object({ distanceM: z.number(), velocityMps: z.number(), cost: z.number() }),
+  ),
   coveredM: z.number(),
   backtrackM: z.number(),
   nearestApproachM: z.number().nullable(),

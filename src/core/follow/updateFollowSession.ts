@@ -41,10 +41,10 @@ function updateProgress(
   deviationM: number,
   track: PreparedTrack,
 ): FollowSession {
-  const { hypotheses, advanceM } = matchProgress(session, fix, deviationM, track);
+  const { progressM, hypotheses, advanceM } = matchProgress(session, fix, deviationM, track);
   return {
     ...updateReverseOffer(session, advanceM),
-    progressM: hypotheses[0]!.distanceM,
+    progressM,
     progressHypotheses: hypotheses,
     coveredM: Math.max(0, session.coveredM + advanceM),
   };
