@@ -9,7 +9,7 @@ import { assembleGeometry } from './segments';
 import { countPoints, type DocumentPart, type TrackDocument } from './trackDocument';
 import { TrackFileError, type TrackFileErrorCode } from './trackFileError';
 
-export interface TrackFilePart {
+interface TrackFilePart {
   kind: DocumentPart['kind'];
   isInDefault: boolean;
   /** Has no waypoints; `distributeWaypoints` adds them once the parts to save are known. */

@@ -21,7 +21,7 @@ interface XmlStream {
 }
 
 const SLICE_END_ELEMENT = 'senda-slice-end';
-const MAX_TOKEN_LENGTH = 256 * 1024;
+const MAX_TOKEN_LENGTH = 64 * 1024;
 const MAX_DOCTYPE_LENGTH = 4096;
 const NESTED_ENTITY = /<!ENTITY\s+\S+\s+(?:"[^"]*|'[^']*)&/;
 const INDENTATION = />\s+</g;
