@@ -1,0 +1,1 @@
+export { ImportUrlScreen as default } from '@features/import/ImportUrlScreen';

@@ -1,0 +1,1 @@
+export { TrackExploreScreen as default } from '@features/trackDetail/TrackExploreScreen';

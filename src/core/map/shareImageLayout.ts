@@ -1,0 +1,46 @@
+import { line } from 'd3-shape';
+
+import type { Bounds, LatLon } from '@core/geo/coordinates';
+import type { PreparedTrack } from '@core/track/preparedTrack';
+
+import { fitBounds, getPixelOffset, type CameraPosition } from './camera';
+import { getLinePositions } from './trackLine';
+
+export const SHARE_IMAGE_SIZE_PX = 1080;
+/** The snapshot is requested at twice the pixel density, so its labels are readable. */
+export const SNAPSHOT_LOGICAL_SIZE = SHARE_IMAGE_SIZE_PX / 2;
+
+/** In logical pixels. The bottom leaves room for the caption card. */
+const TRACK_PADDING = { top: 32, right: 36, bottom: 200, left: 36 };
+
+export function getShareImageCamera(bounds: Bounds): CameraPosition {
+  const size = { width: SNAPSHOT_LOGICAL_SIZE, height: SNAPSHOT_LOGICAL_SIZE };
+  return fitBounds(bounds, size, TRACK_PADDING);
+}
+
+/** Returns the image pixel at which a snapshot taken with `camera` shows `position`. */
+export function projectToShareImage(position: LatLon, camera: CameraPosition): [number, number] {
+  const { x, y } = getPixelOffset(position, camera);
+  return [SHARE_IMAGE_SIZE_PX / 2 + 2 * x, SHARE_IMAGE_SIZE_PX / 2 + 2 * y];
+}
+
+export function buildShareImagePath(track: PreparedTrack, camera: CameraPosition): string {
+  const drawLine = line().digits(1);
+  return track.lineIndices
+    .map((pointIndices) => {
+      const pixels = getLinePositions(track, pointIndices).map((position) =>
+        projectToShareImage(position, camera),
+      );
+      return drawLine(removeSubpixelSteps(pixels));
+    })
+    .join('');
+}
+
+function removeSubpixelSteps(pixels: [number, number][]): [number, number][] {
+  let [lastX, lastY] = [Infinity, Infinity];
+  return pixels.filter(([x, y], index) => {
+    if (Math.hypot(x - lastX, y - lastY) < 1 && index < pixels.length - 1) return false;
+    [lastX, lastY] = [x, y];
+    return true;
+  });
+}

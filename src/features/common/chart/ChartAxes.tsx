@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { getAxisTicks, type ElevationChartModel } from '@core/chart/elevationChart';
+import { joinQuantity } from '@core/format/formatter';
+import { useFormatter } from '@features/app/appContext';
+import { Text } from '@ui/components/Text';
+import { createStylesHook } from '@ui/theme';
+
+export const AXIS_WIDTH = 44;
+export const AXIS_HEIGHT = 22;
+
+const DISTANCE_LABEL_WIDTH = 64;
+
+/** Grid lines over the plot, and the labels to its left and below it. */
+export const ChartAxes = memo(function ChartAxes({ model }: { model: ElevationChartModel }) {
+  const styles = useStyles();
+  const { scale, formatNumber } = useFormatter();
+  const [fromM = 0, toM = 0] = model.distanceScale.domain();
+  const [, width = 0] = model.distanceScale.range();
+  const [unit, unitM] =
+    toM - fromM < scale.longM ? [scale.short, scale.shortM] : [scale.long, scale.longM];
+  const distanceTicks = getAxisTicks(model.distanceScale, unitM, width < 260 ? 4 : 5);
+
+  return (
+    <>
+      {getAxisTicks(model.elevationScale, scale.shortM, 3).map(({ value, position }) => (
+        <View key={value} style={[styles.elevationTick, { top: position - 8 }]}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            allowFontScaling={false}
+            style={styles.elevationLabel}
+          >
+            {formatNumber(value)}
+          </Text>
+          <View style={styles.gridLine} />
+        </View>
+      ))}
+      {distanceTicks.map(({ value, position }, index) => {
+        const label = formatNumber(value, Number.isInteger(value) ? 0 : 1);
+        const left = position - DISTANCE_LABEL_WIDTH / 2;
+        const isAtEdge = position > width - DISTANCE_LABEL_WIDTH / 4;
+        return (
+          <Text
+            key={value}
+            variant="caption"
+            color="textSecondary"
+            allowFontScaling={false}
+            style={[styles.distanceLabel, isAtEdge ? styles.lastDistanceLabel : { left }]}
+          >
+            {index === distanceTicks.length - 1 ? joinQuantity({ value: label, unit }) : label}
+          </Text>
+        );
+      })}
+    </>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  elevationTick: {
+    position: 'absolute',
+    left: -AXIS_WIDTH,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  elevationLabel: { width: AXIS_WIDTH, paddingRight: 5, textAlign: 'right' },
+  gridLine: { flex: 1, height: 1, backgroundColor: colors.outline, opacity: 0.22 },
+  distanceLabel: {
+    position: 'absolute',
+    bottom: -AXIS_HEIGHT + 2,
+    width: DISTANCE_LABEL_WIDTH,
+    textAlign: 'center',
+  },
+  lastDistanceLabel: { right: 0, textAlign: 'right' },
+}));

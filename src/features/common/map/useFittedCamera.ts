@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Bounds } from '@core/geo/coordinates';
+import { fitBounds, type Size } from '@core/map/camera';
+import type { MapCamera } from '@services/mapView';
+
+const SIDE_PADDING = 40;
+const TOP_PADDING = 32;
+/** Clears the attribution. */
+const BOTTOM_PADDING = 44;
+
+/** Returns the camera that shows all of `bounds` in a map at the top of the screen. */
+export function useFittedCamera(
+  bounds: Bounds,
+  size: Size | null,
+  bottomInset: number,
+): MapCamera | null {
+  const { top } = useSafeAreaInsets();
+  return useMemo(() => {
+    if (!size) return null;
+    const padding = {
+      top: top + TOP_PADDING,
+      right: SIDE_PADDING,
+      bottom: bottomInset + BOTTOM_PADDING,
+      left: SIDE_PADDING,
+    };
+    return { ...fitBounds(bounds, size, padding), bearingDeg: 0, durationMs: 0 };
+  }, [bottomInset, bounds, size, top]);
+}

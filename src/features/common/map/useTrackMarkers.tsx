@@ -1,0 +1,108 @@
+import type { Feature } from 'geojson';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDistanceM, type LatLon } from '@core/geo/coordinates';
+import { getPixelOffset } from '@core/map/camera';
+import type { PointOfInterest } from '@core/map/pointOfInterest';
+import { readTilePoints } from '@core/map/tilePoints';
+import { selectVisiblePoints, toPointOfInterest } from '@core/map/visiblePoints';
+import type { PreparedTrack } from '@core/track/preparedTrack';
+import { getTrackPosition } from '@core/track/trackQueries';
+import { useServices, useSetting } from '@features/app/appContext';
+import type { MapMarker, MapViewport } from '@services/mapView';
+
+import { POI_ICONS } from '../icons';
+import { MarkerCaption, PointMarker } from './markerViews';
+
+/** With more waypoints in view, their names would cover the map. */
+const MAX_CAPTION_COUNT = 4;
+const MAX_RIGHT_CAPTION_OFFSET = 70;
+const MIN_MAP_POINT_ZOOM = 11;
+/** Ends that are nearer to each other than this share one marker. */
+const SHARED_END_DISTANCE_M = 100;
+
+export type PointLevel = 'ends' | 'waypoints' | 'all';
+
+interface TrackMarkerOptions {
+  track: PreparedTrack | null;
+  level: PointLevel;
+  viewport: MapViewport | null;
+  tileFeatures: Feature[];
+  onPointPress?: (point: PointOfInterest) => void;
+}
+
+/** Returns markers for the track's ends and waypoints and for the points of interest in view. */
+export function useTrackMarkers(options: TrackMarkerOptions): MapMarker[] {
+  const { track, level, viewport, tileFeatures, onPointPress } = options;
+  const { t } = useTranslation();
+  const { pointsOfInterest } = useServices();
+  const [language] = useSetting('language');
+  const ends = useMemo(() => (track ? getTrackEnds(track) : []), [track]);
+  const waypoints = useMemo(() => track?.waypoints.map(toPointOfInterest) ?? [], [track]);
+
+  const visiblePoints = useMemo(() => {
+    if (!viewport || level === 'ends') return [];
+    const mapPoints =
+      level === 'all' && viewport.zoom >= MIN_MAP_POINT_ZOOM
+        ? [
+            ...readTilePoints(tileFeatures, language),
+            ...pointsOfInterest.listPointsOfInterest(viewport.bounds),
+          ]
+        : [];
+    return selectVisiblePoints([...waypoints, ...mapPoints], viewport, ends);
+  }, [ends, language, level, pointsOfInterest, tileFeatures, viewport, waypoints]);
+
+  const visibleWaypoints = visiblePoints.filter((point) => waypoints.includes(point));
+  const captionedPoints = visibleWaypoints.length <= MAX_CAPTION_COUNT ? visibleWaypoints : [];
+
+  return [
+    ...captionedPoints
+      .filter((point) => point.name !== '')
+      .map((point) => ({
+        id: `caption-${point.id}`,
+        position: point,
+        content: <MarkerCaption text={point.name} side={getCaptionSide(point, viewport)} />,
+      })),
+    ...visiblePoints.map((point) => ({
+      id: point.id,
+      position: point,
+      onPress: onPointPress && (() => onPointPress(point)),
+      content: (
+        <PointMarker
+          icon={POI_ICONS[point.category]}
+          label={point.name || t(`poi.${point.category}`)}
+          isProminent={visibleWaypoints.includes(point)}
+        />
+      ),
+    })),
+    ...ends.map((end) => ({
+      id: end.kind,
+      position: end,
+      content: (
+        <PointMarker
+          icon={end.kind === 'start' ? 'play' : 'flag-checkered'}
+          label={t(`map.marker.${end.kind}`)}
+          isProminent
+        />
+      ),
+    })),
+  ];
+}
+
+function getTrackEnds(track: PreparedTrack): (LatLon & { kind: 'start' | 'finish' | 'both' })[] {
+  const start = getTrackPosition(track, 0);
+  const finish = getTrackPosition(track, track.distanceM);
+  if (getDistanceM(start, finish) <= SHARED_END_DISTANCE_M) return [{ ...start, kind: 'both' }];
+  return [
+    { ...finish, kind: 'finish' },
+    { ...start, kind: 'start' },
+  ];
+}
+
+/** A caption goes on the right unless that would take it off the screen. */
+function getCaptionSide(position: LatLon, viewport: MapViewport | null): 'left' | 'right' {
+  return viewport && getPixelOffset(position, viewport).x > MAX_RIGHT_CAPTION_OFFSET
+    ? 'left'
+    : 'right';
+}

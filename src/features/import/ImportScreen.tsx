@@ -1,0 +1,74 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useStores } from '@features/app/appContext';
+import { goBack, openTab } from '@features/navigation/routes';
+import { Button } from '@ui/components/Button';
+import { Section } from '@ui/components/Card';
+import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
+
+import { ImportPreviewScreen } from './ImportPreviewScreen';
+import { isUnfinished } from './ImportProgress';
+import { ImportResultRow } from './ImportResultRow';
+import { SingleImportStatus } from './SingleImportStatus';
+
+/** Shows the running imports: one file in full, or several as a list with a result for each. */
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const { imports } = useStores();
+  const navigation = useNavigation();
+  const items = useStore(imports, (state) => state.items);
+  const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const isSingle = items.length === 1;
+  const shownItem = isSingle ? items[0] : items.find(({ id }) => id === selectedItemId);
+
+  // Leaving the screen in any way cancels what is unfinished.
+  useEffect(
+    () => navigation.addListener('beforeRemove', imports.getState().dismissAllItems),
+    [imports, navigation],
+  );
+
+  if (shownItem?.stage.status === 'preview') {
+    return (
+      <ImportPreviewScreen
+        key={shownItem.id}
+        itemId={shownItem.id}
+        preview={shownItem.stage.preview}
+        hasSaveFailed={shownItem.stage.hasSaveFailed}
+        onClose={isSingle ? goBack : () => setSelectedItemId(null)}
+      />
+    );
+  }
+
+  const isBusy = items.some(({ stage }) => isUnfinished(stage));
+  const footer = isBusy ? (
+    <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
+  ) : (
+    items.length > 1 && <Button label={t('common.done')} onPress={() => openTab('/')} />
+  );
+  return (
+    <StackScreen
+      isModal
+      title={t('import.title', { count: Math.max(1, items.length) })}
+      onBack={goBack}
+      footer={footer}
+    >
+      <ScreenScrollView>
+        {isSingle && shownItem && <SingleImportStatus item={shownItem} />}
+        {items.length > 1 && (
+          <Section>
+            {items.map((item) => (
+              <ImportResultRow
+                key={item.id}
+                item={item}
+                onReview={() => setSelectedItemId(item.id)}
+              />
+            ))}
+          </Section>
+        )}
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

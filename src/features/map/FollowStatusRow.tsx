@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { FollowSession } from '@core/follow/followSession';
+import { useFormatter, useStores } from '@features/app/appContext';
+import { Badge, type BadgeProps } from '@ui/components/Badge';
+import { Button } from '@ui/components/Button';
+import { COMPACT_FONT_SCALE, Text } from '@ui/components/Text';
+import { spacing } from '@ui/tokens';
+
+import { AlertsButton } from './AlertsButton';
+import { getFollowStatus, type FollowStatus } from './followStatus';
+
+const STATUS_STYLES: Record<FollowStatus, Omit<BadgeProps, 'label'>> = {
+  waiting: { icon: 'satellite-variant' },
+  noGps: { icon: 'crosshairs-off', tone: 'error' },
+  approaching: { icon: 'map-marker-distance' },
+  offTrack: { icon: 'alert', tone: 'error' },
+  nearTrack: { icon: 'alert-outline', tone: 'warning' },
+  onTrack: { icon: 'check-circle', tone: 'success' },
+};
+
+/** Beyond this the trip spans several days, and a clock time would mislead. */
+const MAX_ARRIVAL_DURATION_S = 16 * 3600;
+
+interface FollowStatusRowProps {
+  session: FollowSession;
+  durationS: number;
+  isFlatEstimate: boolean;
+}
+
+export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowStatusRowProps) {
+  const { t } = useTranslation();
+  const { formatDuration, formatTime } = useFormatter();
+  const { position, follow, toasts } = useStores();
+  const gpsStatus = useStore(position, (state) => state.gpsStatus);
+  const status = getFollowStatus(session, gpsStatus);
+
+  const duration = formatDuration(durationS);
+  const estimates = [t(isFlatEstimate ? 'follow.flatTimeLeft' : 'follow.timeLeft', { duration })];
+  const isUnderway = session.followPhase === 'following' && status !== 'noGps';
+  if (isUnderway && session.lastFix && durationS <= MAX_ARRIVAL_DURATION_S) {
+    estimates.push(
+      t('follow.arrival', { time: formatTime(session.lastFix.timestamp + durationS * 1000) }),
+    );
+  }
+
+  function stopFollow() {
+    void follow.getState().stopFollow();
+    toasts.getState().showToast({ kind: 'success', messageKey: 'followStopped' });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.status}>
+        <Badge {...STATUS_STYLES[status]} label={t(`follow.status.${status}`)} />
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {estimates.join(' · ')}
+        </Text>
+      </View>
+      <AlertsButton />
+      <Button
+        variant="secondary"
+        isCompact
+        icon="stop"
+        iconColor="error"
+        label={t('follow.stop')}
+        onPress={stopFollow}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  status: { flex: 1, alignItems: 'flex-start', gap: 2 },
+});

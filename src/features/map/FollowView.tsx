@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { PointOfInterest } from '@core/map/pointOfInterest';
+import type { PreparedTrack } from '@core/track/preparedTrack';
+import { getTrackPosition } from '@core/track/trackQueries';
+import { useSetting, useStores } from '@features/app/appContext';
+import { PANEL_OVERLAP } from '@features/common/BottomPanel';
+import { MapTopBar } from '@features/common/map/MapTopBar';
+import { PointBanner } from '@features/common/map/PointBanner';
+import { TrackMap } from '@features/common/map/TrackMap';
+import type { MapCamera } from '@services/mapView';
+
+import { CoordinatesSheet } from './CoordinatesSheet';
+import { FollowBanner } from './FollowBanner';
+import { getReturnGuidance } from './followStatus';
+import { LocationNotice } from './LocationNotice';
+import { MapControls } from './MapControls';
+import { MapPanel } from './MapPanel';
+import { OffTrackBanner } from './OffTrackBanner';
+import { useFollowCamera } from './useFollowCamera';
+import { usePositionOverlay } from './usePositionOverlay';
+
+/** The map with the user on it, the banners above it and the panel below it. */
+export function FollowView({
+  overviewCamera,
+  isTall,
+}: {
+  overviewCamera: MapCamera;
+  isTall: boolean;
+}) {
+  const stores = useStores();
+  const track = useStore(stores.follow, (state) => state.track);
+  const { fix, headingDeg, session } = useStore(stores.position);
+  const [isCourseUp] = useSetting('isCourseUp');
+  const [selectedPoint, setSelectedPoint] = useState<PointOfInterest | null>(null);
+  const [isCoordinatesSheetOpen, setIsCoordinatesSheetOpen] = useState(false);
+  const [selection, setSelection] = useState<{ track: PreparedTrack; distanceM: number } | null>(
+    null,
+  );
+  const cursorM = selection?.track === track ? selection.distanceM : null;
+  const guidance = getReturnGuidance(session);
+
+  const followCamera = useFollowCamera({
+    position: fix,
+    bearingDeg: isCourseUp ? (headingDeg ?? 0) : 0,
+    profile: track?.profile ?? 'hiking',
+    targetDistanceM: guidance?.distanceM ?? null,
+    overviewCamera,
+    onRecenter: () => setSelection(null),
+  });
+  const { mapBearingDeg } = followCamera;
+  const { overlay, markers } = usePositionOverlay({
+    track,
+    cursorM,
+    mapBearingDeg,
+    onPositionPress: () => setIsCoordinatesSheetOpen(true),
+  });
+
+  function moveCursor(distanceM: number) {
+    if (!track) return;
+    setSelection({ track, distanceM });
+    followCamera.showPosition(getTrackPosition(track, distanceM));
+  }
+
+  return (
+    <>
+      <View style={styles.mapArea}>
+        <TrackMap
+          track={track}
+          camera={followCamera.camera}
+          pointLevel="all"
+          bottomInset={PANEL_OVERLAP}
+          isInteractive
+          progressM={session?.progressM}
+          overlay={overlay}
+          markers={markers}
+          onPointSelect={setSelectedPoint}
+          onUserGesture={followCamera.handleUserGesture}
+          onViewportChange={followCamera.handleViewportChange}
+        />
+      </View>
+      <MapPanel isTall={isTall} cursorM={cursorM} onCursorChange={moveCursor} />
+      <MapTopBar
+        alert={<OffTrackBanner mapBearingDeg={mapBearingDeg} />}
+        controls={
+          <MapControls
+            trackId={track?.id}
+            isCentered={followCamera.isCentered}
+            mapBearingDeg={mapBearingDeg}
+            onRecenter={followCamera.recenter}
+          />
+        }
+      >
+        {selectedPoint ? (
+          <PointBanner
+            point={selectedPoint}
+            userPosition={fix}
+            track={track}
+            onClose={() => setSelectedPoint(null)}
+          />
+        ) : (
+          track &&
+          session && <FollowBanner track={track} session={session} mapBearingDeg={mapBearingDeg} />
+        )}
+        <LocationNotice />
+      </MapTopBar>
+      {isCoordinatesSheetOpen && fix && (
+        <CoordinatesSheet fix={fix} onClose={() => setIsCoordinatesSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ mapArea: { flex: 1 } });

@@ -1,0 +1,20 @@
+import type { FollowSession, TrackGuidance } from '@core/follow/followSession';
+import type { GpsStatus } from '@state/follow/positionStore';
+
+export type FollowStatus =
+  'waiting' | 'noGps' | 'approaching' | 'offTrack' | 'nearTrack' | 'onTrack';
+
+/** Says "on track" only while a current fix supports it. */
+export function getFollowStatus(session: FollowSession, gpsStatus: GpsStatus): FollowStatus {
+  if (gpsStatus === 'off' || gpsStatus === 'lost') return 'noGps';
+  if (session.deviationM === null || session.followPhase === 'starting') return 'waiting';
+  if (session.followPhase === 'approaching') return 'approaching';
+  if (session.offTrack) return 'offTrack';
+  return session.offTrackFixCount > 0 ? 'nearTrack' : 'onTrack';
+}
+
+/** Returns the way to the track while the user is away from it. */
+export function getReturnGuidance(session: FollowSession | null): TrackGuidance | null {
+  const isAway = session?.offTrack || session?.followPhase === 'approaching';
+  return isAway ? session.guidance : null;
+}

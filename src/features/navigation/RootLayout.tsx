@@ -1,0 +1,52 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { useStores } from '@features/app/appContext';
+import { ImportNavigator } from '@features/import/ImportNavigator';
+import { useColors, useIsDarkTheme } from '@ui/theme';
+
+import { openTab } from './routes';
+import { ToastHost } from './ToastHost';
+
+// A native modal would cover the toasts and sheets, so these are cards that rise from the bottom.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export function RootLayout() {
+  const colors = useColors();
+  const isDark = useIsDarkTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useOpenMapFromNotification();
+
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Portal.Host>
+        {/* Swiping back from anywhere on the screen would take the chart's and the map's drags. */}
+        <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="import" options={{ ...MODAL_OPTIONS, gestureEnabled: false }} />
+          <Stack.Screen name="import-url" options={MODAL_OPTIONS} />
+          <Stack.Screen name="track/[id]/download" options={MODAL_OPTIONS} />
+          <Stack.Screen name="track/[id]/share" options={MODAL_OPTIONS} />
+        </Stack>
+      </Portal.Host>
+      <ImportNavigator />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
+
+function useOpenMapFromNotification(): void {
+  const { follow } = useStores();
+  const isMapRequested = useStore(follow, (state) => state.isMapRequested);
+  useEffect(() => {
+    if (!isMapRequested) return;
+    follow.getState().acknowledgeMapRequest();
+    openTab('/map');
+  }, [follow, isMapRequested]);
+}

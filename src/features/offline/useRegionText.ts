@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import type { OfflineRegion } from '@core/offline/offlineRegion';
+import { useFormatter } from '@features/app/appContext';
+
+/** Returns a function that describes a region in one line: what it holds, or how far it has got. */
+export function useRegionText(): (region: OfflineRegion) => string {
+  const { t } = useTranslation();
+  const { formatFileSize, formatDate, formatPercent } = useFormatter();
+  return ({ state, styleId, sizeBytes, completedAt, progress }) => {
+    const parts = [t(`mapStyle.${styleId}`)];
+    if (state === 'complete') parts.push(formatFileSize(sizeBytes));
+    else
+      parts.push(
+        t(`offline.state.${state}`, { percent: formatPercent(Math.floor(progress * 100)) }),
+      );
+    if (state === 'complete' && completedAt)
+      parts.push(t('offline.savedOn', { date: formatDate(completedAt) }));
+    return parts.join(' · ');
+  };
+}

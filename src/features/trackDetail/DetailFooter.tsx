@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TrackSummary } from '@core/track/track';
+import { useStores } from '@features/app/appContext';
+import { openTab } from '@features/navigation/routes';
+import { Button } from '@ui/components/Button';
+import { IconButton } from '@ui/components/IconButton';
+import { ScreenFooter } from '@ui/components/Screen';
+import { useSelectionHaptic } from '@ui/haptics';
+import { MAIN_BUTTON_HEIGHT, spacing } from '@ui/tokens';
+
+export function DetailFooter({ summary }: { summary: TrackSummary }) {
+  const { t } = useTranslation();
+  const { follow, library } = useStores();
+  const playHaptic = useSelectionHaptic();
+
+  function followTrack() {
+    void follow.getState().startFollow(summary.id);
+    openTab('/map');
+  }
+
+  function reverseTrack() {
+    playHaptic();
+    void library.getState().updateTrack(summary.id, { isReversed: !summary.isReversed });
+  }
+
+  return (
+    <ScreenFooter>
+      <View style={styles.row}>
+        <Button
+          icon="navigation"
+          label={t('detail.follow')}
+          onPress={followTrack}
+          style={styles.followButton}
+        />
+        <IconButton
+          variant={summary.isReversed ? 'selected' : 'secondary'}
+          size={MAIN_BUTTON_HEIGHT}
+          icon="swap-horizontal"
+          label={t('detail.reverse')}
+          onPress={reverseTrack}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  followButton: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { getWaypointCategory } from '@core/map/waypointCategory';
+import type { PreparedTrack } from '@core/track/preparedTrack';
+import { getTrackInterval, getTrackPosition } from '@core/track/trackQueries';
+import { useFormatter } from '@features/app/appContext';
+import { POI_ICONS } from '@features/common/icons';
+import { IconTile } from '@ui/components/IconTile';
+import { ListRow } from '@ui/components/ListRow';
+import { Text } from '@ui/components/Text';
+
+import type { ItineraryEntry } from './itinerary';
+
+export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: ItineraryEntry }) {
+  const { t } = useTranslation();
+  const { scale, formatNumber, formatDistance, formatElevation, formatDuration, formatPercent } =
+    useFormatter();
+  const { durationS } = getTrackInterval(track, 0, entry.distanceM);
+  const time =
+    durationS < 30
+      ? t('itinerary.atStart')
+      : t('itinerary.after', { duration: formatDuration(durationS) });
+  const trailing = (
+    <Text variant="secondaryStrong">
+      {scale.long} {formatNumber(entry.distanceM / scale.longM, 1)}
+    </Text>
+  );
+
+  if (entry.kind === 'climb') {
+    const { startM, endM, gainM, averageGradePercent } = entry.climb;
+    const figures = t('itinerary.climbFigures', {
+      distance: formatDistance(endM - startM),
+      grade: formatPercent(averageGradePercent),
+      gain: formatElevation(gainM),
+    });
+    return (
+      <ListRow
+        leading={<IconTile icon="trending-up" />}
+        title={t('itinerary.climb', { number: entry.climbNumber, total: track.climbs.length })}
+        subtitle={`${figures} · ${time}`}
+        trailing={trailing}
+      />
+    );
+  }
+
+  const category = getWaypointCategory(entry.waypoint);
+  const eleM = entry.waypoint.eleM ?? getTrackPosition(track, entry.distanceM).eleM;
+  return (
+    <ListRow
+      leading={<IconTile icon={POI_ICONS[category]} />}
+      title={entry.waypoint.name || t(`poi.${category}`)}
+      subtitle={eleM === null ? time : `${formatElevation(eleM)} · ${time}`}
+      trailing={trailing}
+    />
+  );
+}

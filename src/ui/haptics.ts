@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const SelectionHapticContext = createContext<() => void>(() => undefined);
+
+export function useSelectionHaptic(): () => void {
+  return useContext(SelectionHapticContext);
+}
