@@ -2,9 +2,10 @@ import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ViewStateChangeEvent } from '@maplibre/maplibre-react-native';
 import { act, render, screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
+import { View } from 'react-native';
 
 import { NativeMapView } from '@device/NativeMapView';
-import type { MapViewProps } from '@services/mapView';
+import type { MapMarker, MapViewProps } from '@services/mapView';
 
 import { nativeMap } from './mapLibreMock';
 
@@ -24,6 +25,10 @@ export function createSource(): FeatureCollection {
 
 export function createLayer(id: string, source = 'track'): LayerSpecification {
   return { id, type: 'line', source };
+}
+
+export function createMarker(id: string, onPress?: () => void): MapMarker {
+  return { id, position: { lat: 46, lon: 7 }, content: <View />, onPress };
 }
 
 /** Sends a native event of the map and waits for the promises that it starts. */

@@ -97,7 +97,7 @@ export function NativeMapView(props: MapViewProps) {
         <>
           <Images images={props.images} />
           <MapLayers sources={sources} layers={layers} />
-          <MapMarkers markers={props.markers} />
+          <MapMarkers markers={props.markers} zoom={viewport?.zoom ?? initialView.zoom ?? 0} />
         </>
       )}
     </MapLibreMap>

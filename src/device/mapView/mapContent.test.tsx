@@ -1,11 +1,10 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
-import { act, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { MapMarker } from '@services/mapView';
 import { nativeMap } from '@test/mapLibreMock';
 import {
   createLayer,
+  createMarker,
   createSource,
   emitMapEvent,
   loadStyle,
@@ -20,10 +19,6 @@ jest.mock(
 beforeEach(() => {
   jest.useFakeTimers();
 });
-
-function createMarker(id: string, onPress?: () => void): MapMarker {
-  return { id, position: { lat: 46, lon: 7 }, content: <View />, onPress };
-}
 
 describe('style', () => {
   test('uses the same style URL as the offline packs', () => {
@@ -147,24 +142,5 @@ describe('sources', () => {
     nativeMap.onSourceRender.mockClear();
     updateProps({ sources: { track, accuracy: createSource() } });
     expect(nativeMap.onSourceRender.mock.calls).toEqual([['accuracy']]);
-  });
-});
-
-describe('markers', () => {
-  test('draws later markers above earlier ones', async () => {
-    renderNativeMapView({ markers: [createMarker('hut'), createMarker('position')] });
-    await loadStyle();
-    const zIndices = screen.getAllByTestId(/^marker-/).map(({ props }) => props.style.zIndex);
-    expect(zIndices).toEqual([1, 2]);
-  });
-
-  test('reports a press to the marker and stops it from bubbling to the map', async () => {
-    const onPress = jest.fn();
-    const stopPropagation = jest.fn();
-    renderNativeMapView({ markers: [createMarker('hut', onPress)] });
-    await loadStyle();
-    act(() => screen.getByTestId('marker-hut').props.onPress({ stopPropagation }));
-    expect(onPress).toHaveBeenCalledTimes(1);
-    expect(stopPropagation).toHaveBeenCalledTimes(1);
   });
 });
