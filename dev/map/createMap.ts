@@ -15,5 +15,12 @@ addProtocol(TERRAIN_PROTOCOL, async ({ url }, { signal }) => {
 
 /** Creates a flat maplibre-gl map that can load the terrain source. */
 export function createMap(options: MapOptions): MapLibreMap {
-  return new MapLibreMap({ attributionControl: false, maxPitch: 0, fadeDuration: 0, ...options });
+  return new MapLibreMap({
+    attributionControl: false,
+    maxPitch: 0,
+    fadeDuration: 0,
+    // Automated browsers use software WebGL, where a camera animation per fix takes every core.
+    reduceMotion: navigator.webdriver || undefined,
+    ...options,
+  });
 }

@@ -46,6 +46,10 @@ export async function renderSnapshot(request: SnapshotRequest): Promise<string> 
   const anchorPx = context.canvas.width - ATTRIBUTION_MARGIN_PX;
   context.font = '20px AtkinsonHyperlegibleNext_500Medium';
   context.textAlign = 'right';
+  context.lineWidth = 6;
+  context.lineJoin = 'round';
+  context.strokeStyle = TERRAIN_PALETTES[request.styleId].labelHalo;
+  context.strokeText(ATTRIBUTION_TEXT, anchorPx, anchorPx);
   context.fillStyle = TERRAIN_PALETTES[request.styleId].label;
   context.fillText(ATTRIBUTION_TEXT, anchorPx, anchorPx);
   return context.canvas.toDataURL('image/png');

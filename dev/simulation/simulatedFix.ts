@@ -17,6 +17,8 @@ const FAR_AWAY_OFFSET = { distanceM: 3000, bearingDeg: 225 };
 const GOOD_ACCURACY_M = 5;
 const WEAK_ACCURACY_M = 60;
 const APPROXIMATE_ACCURACY_M = 2000;
+/** The app reads a speed of exactly 0 as unknown, and would derive one from each simulated jump. */
+const STATIONARY_SPEED_MPS = 0.01;
 const HEADING_BASELINE_M = 10;
 const CANDIDATE_BEARINGS_DEG = Array.from({ length: 72 }, (_, index) => index * 5);
 
@@ -36,7 +38,7 @@ export function clampToTrack(track: PreparedTrack, distanceM: number): number {
 }
 
 export function getSpeedMps({ isWalking, speedKmh }: Conditions): number {
-  return isWalking ? speedKmh / 3.6 : 0;
+  return isWalking ? speedKmh / 3.6 : STATIONARY_SPEED_MPS;
 }
 
 /** Returns the bearing in which `offsetM` from the track at `distanceM` deviates the most. */
@@ -64,7 +66,7 @@ export function createSimulatedFix(
   const origin = track ? getTrackPosition(track, conditions.distanceM) : IDLE_POSITION;
   return {
     ...applyOffset(origin, conditions.isFarAway ? FAR_AWAY_OFFSET : conditions.offset),
-    speedMps: track ? getSpeedMps(conditions) : 0,
+    speedMps: getSpeedMps(conditions),
     accuracyM: getAccuracyM(conditions),
     timestamp,
   };
