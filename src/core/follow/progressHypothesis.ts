@@ -9,16 +9,17 @@ export interface ProgressHypothesis {
 }
 
 const FIX_ERROR_M = 10;
-const BASE_PREDICTION_ERROR_M = 9;
+const BASE_PREDICTION_ERROR_M = 8;
 const VELOCITY_ERROR_MPS = 0.2;
 const RELATIVE_VELOCITY_ERROR = 0.1;
 
 const RESIDUAL_COST = 2.5;
 /** Half is credited to the leg that runs forwards and half charged to the one that runs back. */
 const DIRECTION_COST_PER_M = 0.5;
-const MAX_DIRECTION_EVIDENCE_M = 50;
-const UNOBSERVED_TRAVEL_COST = 10;
-const MAX_CONTINUOUS_INTERVAL_S = 20;
+export const MAX_DIRECTION_EVIDENCE_M = 50;
+const UNOBSERVED_TRAVEL_COST = 25;
+/** Longer than a walker takes between two stored values of the progress. */
+const MAX_CONTINUOUS_INTERVAL_S = 100;
 
 /** Returns 1 for consecutive fixes, falling towards 0 as the time between them grows. */
 export function getContinuity(elapsedS: number): number {

@@ -109,6 +109,12 @@ describe('on a loop', () => {
 
     expect(getNoisyAccuracy(laps, walkTrack(laps, 0, 8000))).toBeGreaterThanOrEqual(0.99);
   });
+
+  test('the lap holds when fixes are 80 m and 10 s apart', async () => {
+    const laps = await prepareSyntheticTrack(createPolyline([...LOOP, ...LOOP.slice(1)]));
+
+    expect(getNoisyAccuracy(laps, walkTrack(laps, 0, 8000, 80), 10_000)).toBe(1);
+  });
 });
 
 describe('on switchbacks', () => {

@@ -26,7 +26,8 @@ const MAX_DRIFT_SPEED_MPS = 0.8;
 
 /** Adds a usable fix to `motion`, which is null before the first one. */
 export function updateMotion(motion: Motion | null, fix: Fix): Motion {
-  const previous = motion !== null && isRecentMotion(motion, fix.timestamp) ? motion : null;
+  const elapsedMs = motion === null ? Infinity : Math.abs(fix.timestamp - motion.lastFix.timestamp);
+  const previous = elapsedMs <= MAX_SAMPLE_AGE_MS ? motion : null;
   const sampleMps = getSpeedSampleMps(previous, fix);
   const speedSamplesMps =
     sampleMps === null
@@ -36,11 +37,6 @@ export function updateMotion(motion: Motion | null, fix: Fix): Motion {
   const hasMeasuredSpeed = (fix.speedMps ?? 0) > 0 || (previous?.hasMeasuredSpeed ?? false);
   const course = getCourse(speedMps === 0 ? null : previous, fix);
   return { lastFix: fix, speedSamplesMps, hasMeasuredSpeed, speedMps, ...course };
-}
-
-/** Returns false once `motion` is too old at `nowMs` for its speed and course to be shown. */
-export function isRecentMotion(motion: Motion, nowMs: number): boolean {
-  return Math.abs(nowMs - motion.lastFix.timestamp) <= MAX_SAMPLE_AGE_MS;
 }
 
 function getSpeedSampleMps(previous: Motion | null, fix: Fix): number | null {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { FOLLOW_PHASES, type FollowSession } from './followSession';
-import { isProgressAmbiguous } from './progressMatching';
 
 /** The part of a session that outlives the process. It holds no coordinates. */
 export const storedFollowSessionSchema = z.object({
@@ -45,7 +44,8 @@ const KEYS_STORED_ON_CHANGE = [
 
 const PROGRESS_STEP_M = 100;
 /** Around a turnaround or a hairpin, a progress that is 100 m old selects the wrong leg. */
-const AMBIGUOUS_PROGRESS_STEP_M = 25;
+const HAIRPIN_PROGRESS_STEP_M = 25;
+const MAX_HAIRPIN_LENGTH_M = 150;
 const APPROACH_STEP_M = 50;
 
 export function toStoredFollowSession(session: FollowSession): StoredFollowSession {
@@ -72,9 +72,14 @@ export function shouldStoreFollowSession(
 
 function hasProgressChanged(stored: StoredFollowSession, session: FollowSession): boolean {
   if (stored.progressHypotheses.length === 0) return session.progressHypotheses.length > 0;
-  const isAmbiguous = isProgressAmbiguous(session.progressHypotheses);
-  const stepM = isAmbiguous ? AMBIGUOUS_PROGRESS_STEP_M : PROGRESS_STEP_M;
+  const stepM = isAtHairpin(session) ? HAIRPIN_PROGRESS_STEP_M : PROGRESS_STEP_M;
   return Math.abs(session.progressM - stored.progressM) >= stepM;
+}
+
+function isAtHairpin({ progressM, progressHypotheses }: FollowSession): boolean {
+  return progressHypotheses
+    .slice(1)
+    .some(({ distanceM }) => Math.abs(distanceM - progressM) <= MAX_HAIRPIN_LENGTH_M);
 }
 
 function getApproachStep({ nearestApproachM }: StoredFollowSession): number | null {

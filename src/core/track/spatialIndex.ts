@@ -50,6 +50,7 @@ interface EdgeProjection {
 }
 
 const EDGES_PER_GROUP = 16;
+const MAX_RELATIVE_ERROR = 0.001;
 
 export async function buildSpatialIndex(
   geometry: TrackGeometry,
@@ -89,7 +90,8 @@ export function findNearestMatch(index: SpatialIndex, position: LatLon): TrackMa
   const firstGroup = groups[tree.neighbors(point.x, point.y, 1)[0]!]!;
   let nearest = projectOntoEdges(index, point, firstGroup.startIndex, firstGroup.endIndex);
   // The nearest box need not hold the nearest edge. The neighbours are sorted by box distance.
-  for (const groupIndex of tree.neighbors(point.x, point.y, Infinity, nearest.planeDistance)) {
+  const searchDistance = getSearchDistance(nearest.planeDistance);
+  for (const groupIndex of tree.neighbors(point.x, point.y, Infinity, searchDistance)) {
     const group = groups[groupIndex]!;
     if (getBoxDistance(group, point) >= nearest.planeDistance) break;
     const projection = projectOntoEdges(index, point, group.startIndex, group.endIndex);
@@ -145,6 +147,14 @@ export function findMatchesWithin(
     }
   }
   return passes.map((projection) => createMatch(index, projection, position));
+}
+
+/**
+ * Far from the track, thousands of edges are almost equally near. Ignoring an improvement smaller
+ * than the projection's own error (0.03 mm at 50 m, 0.1% beyond 100 km) avoids measuring them.
+ */
+function getSearchDistance(planeDistance: number): number {
+  return planeDistance * (1 - Math.min(planeDistance, 1) * MAX_RELATIVE_ERROR);
 }
 
 /** Unlike the map's Web Mercator, this is not clamped at 85 degrees. */
