@@ -1,6 +1,5 @@
 import './map.css';
 
-import { Asset } from 'expo-asset';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
@@ -10,6 +9,7 @@ import type { MapViewport, MapViewProps } from '@services/mapView';
 import { createMap } from './createMap';
 import { createMapStyle } from './createMapStyle';
 import { PreviewMarker } from './PreviewMarker';
+import { useMapImages } from './useMapImages';
 
 interface PreviewMapViewProps extends MapViewProps {
   /** The areas whose tiles are available. When it is empty, the style fails to load. */
@@ -27,13 +27,6 @@ function getViewport(map: MapLibreMap): MapViewport {
   };
 }
 
-async function addAssetImage(map: MapLibreMap, name: string, assetModule: number): Promise<void> {
-  const asset = Asset.fromModule(assetModule);
-  const { data: image } = await map.loadImage(asset.uri);
-  const pixelRatio = image.width / (asset.width ?? image.width);
-  if (map.style && !map.hasImage(name)) map.addImage(name, image, { pixelRatio });
-}
-
 export function PreviewMapView(props: PreviewMapViewProps) {
   const { backgroundColor, isTerrainVisible, sources, layers, camera, coverage } = props;
   const hasStyleFailed = props.styleId !== null && coverage.length === 0;
@@ -42,12 +35,14 @@ export function PreviewMapView(props: PreviewMapViewProps) {
     () => createMapStyle({ styleId, backgroundColor, isTerrainVisible, sources, layers }, coverage),
     [styleId, backgroundColor, isTerrainVisible, sources, layers, coverage],
   );
+  const images = useMapImages(props.images);
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const getProps = useEffectEvent(() => props);
   const getStyle = useEffectEvent(() => style);
 
   useEffect(() => {
+    if (!images) return;
     const container = containerRef.current!;
     const { center, zoom = 0, bearingDeg = 0 } = getProps().camera;
     const newMap = createMap({
@@ -59,9 +54,9 @@ export function PreviewMapView(props: PreviewMapViewProps) {
       interactive: getProps().isInteractive,
     });
     const reportViewport = () => getProps().onViewportChange(getViewport(newMap));
-    newMap.setMissingStyleImageResolver(async (name) => {
-      const assetModule = getProps().images[name];
-      if (assetModule !== undefined) await addAssetImage(newMap, name, assetModule);
+    newMap.setMissingStyleImageResolver((name) => {
+      const image = images.find((candidate) => candidate.name === name);
+      if (image) newMap.addImage(name, image.element, { pixelRatio: image.pixelRatio });
     });
     newMap.once('style.load', () => {
       setMap(newMap);
@@ -86,7 +81,7 @@ export function PreviewMapView(props: PreviewMapViewProps) {
       setMap(null);
       newMap.remove();
     };
-  }, [props.isInteractive]);
+  }, [images, props.isInteractive]);
 
   // maplibre-gl compares the two styles and applies only the differences.
   useEffect(() => void map?.setStyle(style), [map, style]);

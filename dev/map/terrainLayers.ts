@@ -119,6 +119,8 @@ function createLabelLayer({ label, labelHalo }: TerrainPalette): LayerSpecificat
       'text-field': ['get', 'name_en'],
       'text-font': [LABEL_FONT_NAME],
       'text-padding': 14,
+      'text-anchor': 'top',
+      'text-offset': [0, 1.2],
       'text-size': interpolateByZoom([10, 11], [15, 13]),
     },
     paint: { 'text-color': label, 'text-halo-color': labelHalo, 'text-halo-width': 1.4 },

@@ -66,9 +66,10 @@ export function buildElevationChart(
 export function getAxisTicks(scale: ScaleLinear<number, number>, unitM: number, maxCount: number) {
   const unitScale = scaleLinear().domain(scale.domain().map((valueM) => valueM / unitM));
   const values = unitScale.ticks(maxCount);
+  const step = (values[1] ?? Infinity) - (values[0] ?? 0);
   const stride = Math.ceil(values.length / maxCount);
   return values
-    .filter((_, index) => index % stride === 0)
+    .filter((value) => Math.round(value / step) % stride === 0)
     .map((value) => ({ value, position: scale(value * unitM) }));
 }
 

@@ -17,7 +17,7 @@ export interface FormatterOptions {
 export type Formatter = ReturnType<typeof createFormatter>;
 
 export const MISSING_VALUE = '—';
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -48,6 +48,7 @@ export function createFormatter(options: FormatterOptions) {
         maximumFractionDigits: digitCount,
       }),
   );
+  const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
   const dateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',
@@ -63,6 +64,17 @@ export function createFormatter(options: FormatterOptions) {
     // Adding 0 turns -0 into 0. The bundled font lacks the narrow space that groups French digits.
     const roundedValue = Number(value.toFixed(digitCount)) + 0;
     return numberFormats[digitCount]!.format(roundedValue).replace(/\u202F/g, NO_BREAK_SPACE);
+  }
+
+  /** Shows one decimal, or none when it would be zero. */
+  function formatShortNumber(value: number): string {
+    return formatNumber(value, Math.round(value * 10) % 10 === 0 ? 0 : 1);
+  }
+
+  /** Leaves out the year when it is the current one. */
+  function formatDate(isoDate: string): string {
+    const date = new Date(isoDate);
+    return (date.getFullYear() === new Date().getFullYear() ? dayFormat : dateFormat).format(date);
   }
 
   function getElevationQuantity(elevationM: number | null): Quantity {
@@ -114,6 +126,8 @@ export function createFormatter(options: FormatterOptions) {
     scale,
     locale,
     formatNumber,
+    formatShortNumber,
+    formatDate,
     getElevationQuantity,
     getDistanceQuantity,
     getSpeedQuantity,
@@ -124,7 +138,7 @@ export function createFormatter(options: FormatterOptions) {
     formatDistance: (distanceM: number) => joinQuantity(getDistanceQuantity(distanceM)),
     formatPercent: (percent: number) =>
       `${formatNumber(percent)}${language === 'en' ? '' : NO_BREAK_SPACE}%`,
-    formatDate: (date: string | number) => dateFormat.format(new Date(date)),
+
     formatTime: (timeMs: number) =>
       timeFormat.format(new Date(timeMs)).replace(/\u202F/g, NO_BREAK_SPACE),
   };

@@ -12,8 +12,8 @@ export const MAX_DOWNLOAD_BYTES = 500_000_000;
 /** Left free so that the system and the app's own records can still write. */
 export const RESERVED_FREE_BYTES = 50_000_000;
 
-const MARGIN_M = 2000;
-/** Covers the distance between the track's points and its simplified line. */
+export const MARGIN_M = 2000;
+/** Covers the distance between the track's points and the boxes of `getLineBoxes`. */
 const SIMPLIFICATION_ALLOWANCE_M = 100;
 const MAX_OFFLINE_ZOOMS: Record<Profile, number> = { hiking: 16, cycling: 14 };
 /** Smaller boxes fit the line more closely but make more packs. Deeper zooms justify them. */

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@features/app/appContext';
 import { goBack, openTab } from '@features/navigation/routes';
-import { Button } from '@ui/components/Button';
+import { Button, ButtonRow } from '@ui/components/Button';
 import { Section } from '@ui/components/Card';
 import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
 
@@ -42,18 +42,27 @@ export function ImportScreen() {
     );
   }
 
-  const isBusy = items.some(({ stage }) => isUnfinished(stage));
-  const footer = isBusy ? (
-    <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />
-  ) : (
-    items.length > 1 && <Button label={t('common.done')} onPress={() => openTab('/')} />
-  );
+  function renderFooter() {
+    if (items.some(({ stage }) => isUnfinished(stage))) {
+      return <Button variant="secondary" label={t('common.cancel')} onPress={goBack} />;
+    }
+    if (items.length < 2) return null;
+    const doneButton = { label: t('common.done'), onPress: () => openTab('/') };
+    const unsavedItem = items.find(({ stage }) => stage.status === 'preview');
+    if (!unsavedItem) return <Button {...doneButton} />;
+    const reviewButton = {
+      label: t('import.reviewNext'),
+      onPress: () => setSelectedItemId(unsavedItem.id),
+    };
+    return <ButtonRow buttons={[{ ...doneButton, variant: 'secondary' }, reviewButton]} />;
+  }
+
   return (
     <StackScreen
       isModal
       title={t('import.title', { count: Math.max(1, items.length) })}
       onBack={goBack}
-      footer={footer}
+      footer={renderFooter()}
     >
       <ScreenScrollView>
         {isSingle && shownItem && <SingleImportStatus item={shownItem} />}

@@ -42,7 +42,10 @@ export function usePositionOverlay(options: PositionOverlayOptions): {
     [fix, track],
   );
   const cursor = track && cursorM !== null ? getTrackPosition(track, cursorM) : null;
-  const markers = useCursorMarkers(cursor, nearest);
+  const screenHeadingDeg = headingDeg === null ? null : (headingDeg - mapBearingDeg + 360) % 360;
+  // The bubble moves aside when it would cover the track ahead.
+  const isHeadingLeft = screenHeadingDeg !== null && Math.abs(screenHeadingDeg - 270) < 55;
+  const markers = useCursorMarkers(cursor, nearest, isHeadingLeft ? 'right' : 'left');
 
   const positionMarker = fix && {
     id: 'position',
@@ -50,7 +53,7 @@ export function usePositionOverlay(options: PositionOverlayOptions): {
     onPress: onPositionPress,
     content: (
       <PositionMarker
-        screenHeadingDeg={headingDeg === null ? null : headingDeg - mapBearingDeg}
+        screenHeadingDeg={screenHeadingDeg}
         isStale={gpsStatus === 'lost' || gpsStatus === 'off'}
       />
     ),

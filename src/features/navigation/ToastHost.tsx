@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
 import { useStores } from '@features/app/appContext';
@@ -16,9 +16,9 @@ const BOTTOM_OFFSET = 88;
 const VISIBILITY_MS: Record<Toast['kind'], number> = { success: 3000, info: 6000, error: 7000 };
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCard icon="check-circle" message={text1} />,
-  info: ({ text1 }) => <ToastCard icon="information" message={text1} />,
-  error: ({ text1 }) => <ToastCard icon="alert-circle" message={text1} />,
+  success: (params) => <ToastCard icon="check-circle" {...params} />,
+  info: (params) => <ToastCard icon="information" {...params} />,
+  error: (params) => <ToastCard icon="alert-circle" {...params} />,
 };
 
 export function ToastHost() {
@@ -47,11 +47,20 @@ export function ToastHost() {
   );
 }
 
-function ToastCard({ icon, message }: { icon: IconName; message: string | undefined }) {
+function ToastCard({
+  icon,
+  text1: message,
+  isVisible,
+}: ToastConfigParams<unknown> & { icon: IconName }) {
   const styles = useStyles();
   if (!message) return null;
   return (
-    <Pressable role="status" onPress={() => ToastMessage.hide()} style={styles.toast}>
+    <Pressable
+      role="status"
+      aria-hidden={!isVisible}
+      onPress={() => ToastMessage.hide()}
+      style={styles.toast}
+    >
       <Icon name={icon} size={20} color="onPrimary" />
       <Text variant="secondaryStrong" color="onPrimary" style={styles.message}>
         {message}

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { joinQuantity } from '@core/format/formatter';
 import type { MapStyleId } from '@core/map/mapStyles';
-import { getDownloadRefusal } from '@core/offline/downloadPlan';
+import { getDownloadRefusal, MARGIN_M } from '@core/offline/downloadPlan';
 import type { DownloadPlan } from '@core/offline/offlineRegion';
 import type { Profile } from '@core/track/track';
 import { useFormatter, useIsOnline, useServices } from '@features/app/appContext';
@@ -39,7 +40,7 @@ export function DownloadPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { formatFileSize, formatDistance } = useFormatter();
+  const { formatFileSize, formatShortNumber, scale } = useFormatter();
   const { hasAccessToken } = useServices().maps;
   const isRefused = getDownloadRefusal(plan, freeByteCount) !== null;
 
@@ -56,7 +57,10 @@ export function DownloadPanel({
           </Text>
           <Text variant="secondary" color="textSecondary">
             {t(`offline.shape.${plan.shape}`, {
-              margin: formatDistance(2000),
+              margin: joinQuantity({
+                value: formatShortNumber(MARGIN_M / scale.longM),
+                unit: scale.long,
+              }),
               detail: t(`offline.detail.${profile}`),
             })}
           </Text>

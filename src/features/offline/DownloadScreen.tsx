@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -69,6 +70,7 @@ function DownloadForm({ summary, track }: OpenTrackProps) {
           />
         )}
       </View>
+      {camera && plan.shape === 'box' && <StatusBar style="light" />}
       <DownloadPanel
         profile={summary.profile}
         plan={plan}

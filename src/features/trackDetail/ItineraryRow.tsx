@@ -13,16 +13,22 @@ import type { ItineraryEntry } from './itinerary';
 
 export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: ItineraryEntry }) {
   const { t } = useTranslation();
-  const { scale, formatNumber, formatDistance, formatElevation, formatDuration, formatPercent } =
-    useFormatter();
+  const {
+    scale,
+    formatShortNumber,
+    formatDistance,
+    formatElevation,
+    formatDuration,
+    formatPercent,
+  } = useFormatter();
   const { durationS } = getTrackInterval(track, 0, entry.distanceM);
-  const time =
-    durationS < 30
-      ? t('itinerary.atStart')
-      : t('itinerary.after', { duration: formatDuration(durationS) });
+  const isAtStart = durationS < 30;
+  const time = isAtStart
+    ? t('itinerary.atStart')
+    : t('itinerary.after', { duration: formatDuration(durationS) });
   const trailing = (
     <Text variant="secondaryStrong">
-      {scale.long} {formatNumber(entry.distanceM / scale.longM, 1)}
+      {scale.long} {formatShortNumber(entry.distanceM / scale.longM)}
     </Text>
   );
 
@@ -37,7 +43,7 @@ export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: It
       <ListRow
         leading={<IconTile icon="trending-up" />}
         title={t('itinerary.climb', { number: entry.climbNumber, total: track.climbs.length })}
-        subtitle={`${figures} · ${time}`}
+        subtitle={isAtStart ? figures : `${figures}\n${time}`}
         trailing={trailing}
       />
     );

@@ -107,7 +107,7 @@ function Remarks({ summary, track }: OpenTrackProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xs, gap: 20 },
+  card: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xs, gap: spacing.xl },
   details: { paddingHorizontal: spacing.md, gap: spacing.sm },
   extremes: {
     flexDirection: 'row',

@@ -13,7 +13,6 @@ export function Card({ children, style }: { children: ReactNode; style?: StylePr
 
 /** A card with a divider between its children, under an optional heading. */
 export function Section({ title, children }: { title?: string; children: ReactNode }) {
-  const styles = useStyles();
   return (
     <View>
       {title && <SectionTitle title={title} />}
@@ -29,7 +28,7 @@ export function Section({ title, children }: { title?: string; children: ReactNo
   );
 }
 
-export function SectionTitle({ title }: { title: string }) {
+function SectionTitle({ title }: { title: string }) {
   const styles = useStyles();
   return (
     <Text role="heading" variant="label" color="textSecondary" style={styles.title}>

@@ -4,7 +4,12 @@ import { joinQuantity, type Quantity } from '@core/format/formatter';
 
 import { createStylesHook } from '../theme';
 import { spacing } from '../tokens';
+import { textVariants } from '../typography';
+import { useLayoutSize } from '../useLayoutSize';
 import { COMPACT_FONT_SCALE, Text } from './Text';
+
+const DIGIT_WIDTH_EM = 0.66;
+const UNIT_CHARACTER_WIDTH = 10;
 
 interface FigureRowProps {
   figures: { label: string; quantity: Quantity }[];
@@ -14,8 +19,13 @@ interface FigureRowProps {
 /** Figures side by side, each above its label. */
 export function FigureRow({ figures, variant = 'figure' }: FigureRowProps) {
   const styles = useStyles();
+  const [size, handleLayout] = useLayoutSize();
+  const fontSize = Math.min(
+    textVariants[variant].fontSize,
+    getFittingFontSize(figures, size?.width ?? Infinity),
+  );
   return (
-    <View style={styles.row}>
+    <View onLayout={handleLayout} style={styles.row}>
       {figures.map(({ label, quantity }, index) => (
         <View
           key={label}
@@ -24,7 +34,7 @@ export function FigureRow({ figures, variant = 'figure' }: FigureRowProps) {
           aria-label={`${label}, ${joinQuantity(quantity)}`}
           style={[styles.figure, index > 0 && styles.dividedFigure]}
         >
-          <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
+          <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1} style={{ fontSize }}>
             {quantity.value}
             <Text
               variant={variant === 'figure' ? 'captionStrong' : 'secondaryStrong'}
@@ -47,6 +57,16 @@ export function FigureRow({ figures, variant = 'figure' }: FigureRowProps) {
       ))}
     </View>
   );
+}
+
+/** Returns the largest size for the values at which the row fits, so that they all shrink alike. */
+function getFittingFontSize(figures: FigureRowProps['figures'], width: number): number {
+  const values = figures.map(({ quantity }) => quantity.value).join('');
+  const units = figures.map(({ quantity }) => quantity.unit).join('');
+  const separatorCount = values.replace(/\d/g, '').length;
+  const valuesWidthEm = values.length * DIGIT_WIDTH_EM - separatorCount * (DIGIT_WIDTH_EM / 2);
+  const fixedWidth = units.length * UNIT_CHARACTER_WIDTH + figures.length * spacing.lg;
+  return Math.floor((width - fixedWidth) / valuesWidthEm);
 }
 
 const useStyles = createStylesHook((colors) => ({

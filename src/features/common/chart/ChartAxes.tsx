@@ -15,7 +15,7 @@ const DISTANCE_LABEL_WIDTH = 64;
 /** Grid lines over the plot, and the labels to its left and below it. */
 export const ChartAxes = memo(function ChartAxes({ model }: { model: ElevationChartModel }) {
   const styles = useStyles();
-  const { scale, formatNumber } = useFormatter();
+  const { scale, formatNumber, formatShortNumber } = useFormatter();
   const [fromM = 0, toM = 0] = model.distanceScale.domain();
   const [, width = 0] = model.distanceScale.range();
   const [unit, unitM] =
@@ -38,7 +38,7 @@ export const ChartAxes = memo(function ChartAxes({ model }: { model: ElevationCh
         </View>
       ))}
       {distanceTicks.map(({ value, position }, index) => {
-        const label = formatNumber(value, Number.isInteger(value) ? 0 : 1);
+        const label = formatShortNumber(value);
         const left = position - DISTANCE_LABEL_WIDTH / 2;
         const isAtEdge = position > width - DISTANCE_LABEL_WIDTH / 4;
         return (

@@ -90,13 +90,13 @@ function Attribution() {
 
 function ScaleBar({ viewport }: { viewport: MapViewport }) {
   const styles = useStyles();
-  const { scale, formatNumber } = useFormatter();
+  const { scale, formatShortNumber } = useFormatter();
   const metresPerPixel = getMetresPerPixel(viewport.center.lat, viewport.zoom);
   const { value, unit, pixelCount } = getScaleBarLength(metresPerPixel, SCALE_BAR_MAX_WIDTH, scale);
   return (
     <View aria-hidden style={[styles.chip, styles.scale]}>
       <Text variant="caption" allowFontScaling={false}>
-        {formatNumber(value, value < 1 ? 1 : 0)} {unit}
+        {formatShortNumber(value)} {unit}
       </Text>
       <View style={[styles.scaleLine, { width: pixelCount }]} />
     </View>

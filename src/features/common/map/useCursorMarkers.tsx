@@ -8,6 +8,7 @@ import { CursorMarker, MarkerCaption } from './markerViews';
 export function useCursorMarkers(
   cursor: TrackPosition | null,
   nearest: TrackPosition | null = null,
+  side: 'left' | 'right' = 'left',
 ): MapMarker[] {
   const { formatElevation } = useFormatter();
   const bubblePosition = cursor ?? nearest;
@@ -17,7 +18,7 @@ export function useCursorMarkers(
       id: 'elevation-bubble',
       position: bubblePosition,
       content: (
-        <MarkerCaption text={formatElevation(bubblePosition.eleM)} side="left" isProminent />
+        <MarkerCaption text={formatElevation(bubblePosition.eleM)} side={side} isProminent />
       ),
     });
   }

@@ -6,7 +6,8 @@ import { fitBounds, type Size } from '@core/map/camera';
 import type { MapCamera } from '@services/mapView';
 
 const SIDE_PADDING = 40;
-const TOP_PADDING = 32;
+/** Clears a row of buttons below the status bar. */
+const TOP_PADDING = 76;
 /** Clears the attribution. */
 const BOTTOM_PADDING = 44;
 

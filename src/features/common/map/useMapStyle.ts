@@ -29,6 +29,8 @@ export function useMapStyle(preferredStyleId: MapStyleId, center: LatLon) {
   const usableStyleId = candidates.find((id) => id !== null && !failures.styleIds.includes(id));
   const styleId = hasAccessToken ? (usableStyleId ?? null) : null;
 
+  if (loadedStyleId !== null && loadedStyleId !== styleId) setLoadedStyleId(null);
+
   useEffect(() => {
     if (styleId === null || styleId === loadedStyleId || styleId === savedStyleId) return;
     const timer = setTimeout(
