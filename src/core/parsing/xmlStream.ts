@@ -1,4 +1,4 @@
-import { XMLParser, type MatcherView } from 'fast-xml-parser';
+import { XMLParser, type MatcherView, type X2jOptions } from 'fast-xml-parser';
 
 import { TrackFileError } from './trackFileError';
 import { matchDoctype, splitXml } from './xmlSlices';
@@ -25,6 +25,8 @@ const MAX_TOKEN_LENGTH = 64 * 1024;
 const MAX_DOCTYPE_LENGTH = 4096;
 const NESTED_ENTITY = /<!ENTITY\s+\S+\s+(?:"[^"]*|'[^']*)&/;
 const INDENTATION = />\s+</g;
+/** A digit follows the colons of a time, but never that of a prefix. */
+const NAMESPACE_SEPARATOR = /:\D/;
 
 /** Matches each of the named elements whole, unless it contains an element of the same name. */
 function createElementPattern(names: readonly string[]): RegExp {
@@ -57,13 +59,10 @@ export function createXmlStream(
   let entityDeclarations = '';
   let remainder = '';
 
-  const parser = new XMLParser({
+  const options: X2jOptions = {
     // The matcher exposes the attributes even so, and the parser skips copying them into objects.
     ignoreAttributes: () => true,
     ignorePiTags: true,
-    removeNSPrefix: true,
-    // Also enables numeric character references.
-    htmlEntities: true,
     trimValues: false,
     strictReservedNames: false,
     preserveOrder: true,
@@ -79,7 +78,11 @@ export function createXmlStream(
       handler?.addText(name, text);
       return '';
     },
-  });
+  };
+  // `htmlEntities` also enables numeric character references.
+  const fullParser = new XMLParser({ ...options, removeNSPrefix: true, htmlEntities: true });
+  // Most slices have no entity and no prefix, and looking for them in every value is slow.
+  const plainParser = new XMLParser({ ...options, processEntities: false });
 
   /** The parser's cost is per tag and per character, and recordings are mostly sensor data. */
   function removeUnusedMarkup(slice: string): string {
@@ -93,8 +96,10 @@ export function createXmlStream(
     const prefix = entityDeclarations + startTags;
     if (openElements.length === 0) entityDeclarations ||= findEntityDeclarations(slice);
     repeatedTagCount = openElements.length;
+    const xml = `${prefix}${removeUnusedMarkup(slice)}<${SLICE_END_ELEMENT}/>`;
+    const parser = xml.includes('&') || NAMESPACE_SEPARATOR.test(xml) ? fullParser : plainParser;
     try {
-      parser.parse(`${prefix}${removeUnusedMarkup(slice)}<${SLICE_END_ELEMENT}/>`);
+      parser.parse(xml);
     } catch (cause) {
       throw cause instanceof TrackFileError ? cause : new TrackFileError('malformed', { cause });
     }
