@@ -3,8 +3,8 @@ import { line } from 'd3-shape';
 import type { Bounds, LatLon } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 
-import { fitBounds, getPixelOffset, type CameraPosition } from './camera';
-import { getLinePositions } from './trackLine';
+import { fitBounds, getMetresPerPixel, getPixelOffset, type CameraPosition } from './camera';
+import { getLinePositions, thinLine } from './trackLine';
 
 export const SHARE_IMAGE_SIZE_PX = 1080;
 /** The snapshot is requested at twice the pixel density, so its labels are readable. */
@@ -12,6 +12,8 @@ export const SNAPSHOT_LOGICAL_SIZE = SHARE_IMAGE_SIZE_PX / 2;
 
 /** In logical pixels. The bottom leaves room for the caption card. */
 const TRACK_PADDING = { top: 32, right: 36, bottom: 200, left: 36 };
+/** In logical pixels, and a fraction of the line's width. */
+const MAX_LINE_ERROR = 1;
 
 export function getShareImageCamera(bounds: Bounds): CameraPosition {
   const size = { width: SNAPSHOT_LOGICAL_SIZE, height: SNAPSHOT_LOGICAL_SIZE };
@@ -26,21 +28,13 @@ export function projectToShareImage(position: LatLon, camera: CameraPosition): [
 
 export function buildShareImagePath(track: PreparedTrack, camera: CameraPosition): string {
   const drawLine = line().digits(1);
-  return track.lineIndices
+  const metresPerPixel = getMetresPerPixel(camera.center.lat, camera.zoom);
+  return thinLine(track, MAX_LINE_ERROR * metresPerPixel)
     .map((pointIndices) => {
       const pixels = getLinePositions(track, pointIndices).map((position) =>
         projectToShareImage(position, camera),
       );
-      return drawLine(removeSubpixelSteps(pixels));
+      return drawLine(pixels);
     })
     .join('');
-}
-
-function removeSubpixelSteps(pixels: [number, number][]): [number, number][] {
-  let [lastX, lastY] = [Infinity, Infinity];
-  return pixels.filter(([x, y], index) => {
-    if (Math.hypot(x - lastX, y - lastY) < 1 && index < pixels.length - 1) return false;
-    [lastX, lastY] = [x, y];
-    return true;
-  });
 }

@@ -7,11 +7,14 @@ import {
   type LatLon,
 } from '@core/geo/coordinates';
 import { projectToMercator, unprojectFromMercator } from '@core/geo/mercator';
+import { thinLine } from '@core/map/trackLine';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 
 import { mergeBounds } from './packBounds';
 
 const STEPS_PER_BOX_SIDE = 4;
+/** The distance by which the drawn line may leave the boxes. */
+const MAX_LINE_ERROR_M = 90;
 
 /**
  * Covers the drawn line with consecutive boxes of at most `boxSideM` squared in area, without
@@ -33,7 +36,7 @@ export function getLineBoxes(
     else boxes.push(mergeBounds(getPointBounds(from), getPointBounds(to)));
   }
 
-  for (const segmentIndices of track.lineIndices) {
+  for (const segmentIndices of thinLine(track, MAX_LINE_ERROR_M)) {
     for (const index of segmentIndices) {
       const point: LatLon = { lat: lats[index]!, lon: unwrapLon(lons[index]!, previous?.lon ?? 0) };
       const isSegmentStart = index === segmentIndices[0];
