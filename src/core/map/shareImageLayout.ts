@@ -2,9 +2,10 @@ import { line } from 'd3-shape';
 
 import type { Bounds, LatLon } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
+import { thinLine } from '@core/track/thinnedLine';
 
 import { fitBounds, getMetresPerPixel, getPixelOffset, type CameraPosition } from './camera';
-import { getLinePositions, thinLine } from './trackLine';
+import { getLinePositions } from './trackLine';
 
 export const SHARE_IMAGE_SIZE_PX = 1080;
 /** The snapshot is requested at twice the pixel density, so its labels are readable. */

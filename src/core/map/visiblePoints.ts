@@ -38,7 +38,8 @@ export function selectVisiblePoints(
       ({ x, y }) => Math.hypot(x - offset.x, y - offset.y) < MIN_SPACING_PX,
     );
     if (isOverlapping) continue;
-    occupiedOffsets.push(offset);
+    // Waypoints tend to be in track order, so the latest is the likeliest to overlap the next.
+    occupiedOffsets.unshift(offset);
     visiblePoints.push(point);
   }
   return visiblePoints;

@@ -7,8 +7,8 @@ import {
   type LatLon,
 } from '@core/geo/coordinates';
 import { projectToMercator, unprojectFromMercator } from '@core/geo/mercator';
-import { thinLine } from '@core/map/trackLine';
 import type { PreparedTrack } from '@core/track/preparedTrack';
+import { thinLine } from '@core/track/thinnedLine';
 
 import { mergeBounds } from './packBounds';
 
