@@ -19,7 +19,7 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'default',
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   AndroidNotificationPriority: { HIGH: 'high' },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
@@ -141,6 +141,15 @@ test('starts the vibration pattern after the haptic, which would cancel it', asy
   expect(vibrateSpy).toHaveBeenCalledWith(isAndroid ? PATTERN_MS : [0, 700, 700]);
   expect(getCallOrder(jest.mocked(notificationAsync), vibrateSpy)).toEqual([1, 2]);
 });
+
+if (isAndroid) {
+  test('rejects a notification whose channel the user has blocked', async () => {
+    notifications.setNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
+    await expect(createAlertService().showNotification(NOTIFICATION)).rejects.toThrow(
+      'blocked the notification channel alerts-v1-vibration-beep',
+    );
+  });
+}
 
 test('vibrates even when the haptic fails', async () => {
   jest.mocked(notificationAsync).mockRejectedValueOnce(new Error('No haptic engine.'));

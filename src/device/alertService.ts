@@ -33,7 +33,8 @@ function getSound({ vibrate, beep }: AlertNotification): string | false {
 async function registerChannelAndCategory(notification: AlertNotification): Promise<void> {
   const { vibrate, beep, channelName, muteLabel } = notification;
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(getChannelId(notification), {
+    const channelId = getChannelId(notification);
+    const channel = await Notifications.setNotificationChannelAsync(channelId, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
       // An omitted sound means the default sound.
@@ -41,6 +42,10 @@ async function registerChannelAndCategory(notification: AlertNotification): Prom
       enableVibrate: vibrate,
       ...(vibrate && { vibrationPattern: ANDROID_VIBRATION_PATTERN_MS }),
     });
+    // Android discards a blocked channel's notifications, while the permission stays granted.
+    if (channel?.importance === Notifications.AndroidImportance.NONE) {
+      throw new Error(`The user has blocked the notification channel ${channelId}.`);
+    }
   }
   if (muteLabel !== null) {
     await Notifications.setNotificationCategoryAsync(MUTE_CATEGORY_ID, [

@@ -25,6 +25,7 @@ export interface AlertService {
   vibrate(): Promise<void>;
   /** Sounds in silent mode and ducks other audio. Dependable only while the app is active. */
   playBeep(): Promise<void>;
+  /** Rejects when the system refuses the notification, as for a blocked Android channel. */
   showNotification(notification: AlertNotification): Promise<void>;
   /** The system shows the notification after `delayS`, even if the process has ended. */
   scheduleNotification(notification: AlertNotification, delayS: number): Promise<void>;

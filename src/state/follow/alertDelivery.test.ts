@@ -63,6 +63,16 @@ test('with notifications denied, a background alert falls back to the direct sig
   expect(app.alerts).toMatchObject({ vibrationCount: 1, beepCount: 1 });
 });
 
+test('a background alert falls back to the direct signals when its notification fails', async () => {
+  const app = await createFollowingHarness();
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(app.alerts, 'showNotification').mockRejectedValue(new Error('Channel blocked.'));
+  await app.setAppActive(false);
+  await app.leaveTrack();
+  warn.mockRestore();
+  expect(app.alerts).toMatchObject({ vibrationCount: 1, beepCount: 1 });
+});
+
 test('the notification points to the next segment from inside a gap', async () => {
   const points = [
     [createPoint(0, 0), createPoint(0, 100)],

@@ -31,10 +31,12 @@ export function createAlertDelivery(context: FollowContext) {
       return;
     }
     const notification = createOffTrackNotification(context, guidance);
-    await logRejection(
-      'show the off-track notification',
-      enqueue(() => alerts.showNotification(notification)),
-    );
+    try {
+      await enqueue(() => alerts.showNotification(notification));
+    } catch (error) {
+      console.warn('Failed to show the off-track notification.', error);
+      void playSignals();
+    }
   }
 
   function dismissAlert(): Promise<void> {
