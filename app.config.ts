@@ -141,6 +141,7 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   ['./plugins/withAsyncStorageSize', { sizeMb: 512 }],
   './plugins/withoutDeviceTransfer',
+  './plugins/withoutRestoredIntent',
 ];
 
 const config: ExpoConfig = {
