@@ -11,7 +11,7 @@ export interface Permissions extends LocationAccess {
   notifications: PermissionState;
 }
 
-export type PermissionName = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
+type PermissionName = 'foregroundLocation' | 'backgroundLocation' | 'notifications';
 
 /** Refreshed whenever the app becomes active. No action rejects. */
 interface PermissionStoreState {
