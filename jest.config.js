@@ -35,9 +35,15 @@ function createPlatformProject(platform) {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Added to the preset's transforms, which omit this extension.
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
   };
 }
+
+// Workers inherit it, so dates and clock times read the same on every machine.
+process.env.TZ = 'UTC';
 
 module.exports = {
   testTimeout: 60_000,
@@ -46,6 +52,7 @@ module.exports = {
       ...commonOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/{src,test,dev,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/src/device/'],
     },
