@@ -31,7 +31,8 @@ test('following', async ({ app, capture, openSample, simulation }) => {
   await capture('map-styles');
   await app.closeOverlay();
 
-  await simulation.jumpToPercent(55);
+  await simulation.jumpToPercent(56);
+  await capture('map-point');
   await app.getControl('Bridhim junction', 'img').click({ force: true });
   await capture('map-point');
   await tap(t('common.close'));

@@ -24,7 +24,7 @@ export const lightColors = {
   onMapControlSecondary: '#C5D0CB',
   onMapControlActive: '#8FC7F7',
   mapBackground: '#E9E3D4',
-  scrim: '#11181899',
+  scrim: '#11181880',
   ripple: '#74807D33',
 };
 
@@ -43,7 +43,7 @@ export const darkColors: Colors = {
   textSecondary: '#A9B5B1',
   primary: '#EAE6DA',
   onPrimary: '#1B2626',
-  selection: '#3A4B2C',
+  selection: '#36462A',
   success: '#B5CB8C',
   warning: '#F2B05E',
   warningContainer: '#41311A',

@@ -7,7 +7,7 @@ import type { ProgressHypothesis } from './progressHypothesis';
 export const FOLLOW_PHASES = ['starting', 'approaching', 'following', 'arrived'] as const;
 
 /** `starting` lasts until a fix shows whether the track is within 1 km: normally the first. */
-export type FollowPhase = (typeof FOLLOW_PHASES)[number];
+type FollowPhase = (typeof FOLLOW_PHASES)[number];
 
 /** The way from the last fix to the track, or to the next segment from inside a gap. */
 export interface TrackGuidance {

@@ -55,7 +55,7 @@ export function createFormatter(options: FormatterOptions) {
     year: 'numeric',
   });
   const timeFormat = new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });

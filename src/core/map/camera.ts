@@ -1,5 +1,6 @@
 import {
   EARTH_RADIUS_M,
+  offsetPosition,
   RADIANS_PER_DEGREE,
   unwrapLon,
   type Bounds,
@@ -63,6 +64,18 @@ export function getPixelOffset(position: LatLon, { center, zoom }: CameraPositio
 
 export function getMetresPerPixel(lat: number, zoom: number): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE)) / getWorldSize(zoom);
+}
+
+/** Returns the centre that shows `position` lower on the screen by `pixelCount`. */
+export function getRaisedCenter(
+  position: LatLon,
+  pixelCount: number,
+  zoom: number,
+  bearingDeg: number,
+): LatLon {
+  const distanceM = pixelCount * getMetresPerPixel(position.lat, zoom);
+  const bearing = bearingDeg * RADIANS_PER_DEGREE;
+  return offsetPosition(position, distanceM * Math.sin(bearing), distanceM * Math.cos(bearing));
 }
 
 /** Returns the highest whole zoom at which `distanceM` spans at most `pixelCount`. */

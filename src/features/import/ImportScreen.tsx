@@ -8,6 +8,7 @@ import { goBack, openTab } from '@features/navigation/routes';
 import { Button, ButtonRow } from '@ui/components/Button';
 import { Section } from '@ui/components/Card';
 import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
+import { useAndroidBack } from '@ui/useAndroidBack';
 
 import { ImportPreviewScreen } from './ImportPreviewScreen';
 import { isUnfinished } from './ImportProgress';
@@ -30,6 +31,9 @@ export function ImportScreen() {
     [imports, navigation],
   );
 
+  const showList = () => setSelectedItemId(null);
+  useAndroidBack(!isSingle && shownItem?.stage.status === 'preview', showList);
+
   if (shownItem?.stage.status === 'preview') {
     return (
       <ImportPreviewScreen
@@ -37,7 +41,7 @@ export function ImportScreen() {
         itemId={shownItem.id}
         preview={shownItem.stage.preview}
         hasSaveFailed={shownItem.stage.hasSaveFailed}
-        onClose={isSingle ? goBack : () => setSelectedItemId(null)}
+        onClose={isSingle ? goBack : showList}
       />
     );
   }

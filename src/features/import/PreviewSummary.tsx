@@ -41,6 +41,13 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
         />
       )}
       <Card style={styles.card}>
+        <FigureRow
+          figures={[
+            { label: t('figure.distance'), quantity: getDistanceQuantity(statistics.distanceM) },
+            { label: t('figure.gain'), quantity: getElevationQuantity(statistics.gainM) },
+            { label: t('figure.loss'), quantity: getElevationQuantity(statistics.lossM) },
+          ]}
+        />
         <View style={styles.outline}>
           <TrackThumbnail
             outline={statistics.outline}
@@ -49,13 +56,6 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
           />
           {badges.length > 0 && <BadgeRow badges={badges} />}
         </View>
-        <FigureRow
-          figures={[
-            { label: t('figure.distance'), quantity: getDistanceQuantity(statistics.distanceM) },
-            { label: t('figure.gain'), quantity: getElevationQuantity(statistics.gainM) },
-            { label: t('figure.loss'), quantity: getElevationQuantity(statistics.lossM) },
-          ]}
-        />
       </Card>
     </>
   );

@@ -54,7 +54,7 @@ export const TrackCard = memo(function TrackCard({ summary, onOpenMenu }: TrackC
         <View style={styles.details}>
           <View style={styles.nameLine}>
             <View style={[styles.colorChip, { backgroundColor: tint }]} />
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {summary.name}
             </Text>
           </View>
@@ -80,11 +80,10 @@ const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   nameLine: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     marginRight: spacing.xl,
   },
-  colorChip: { width: 10, height: 10, borderRadius: radii.full },
+  colorChip: { width: 10, height: 10, marginTop: 6, borderRadius: radii.full },
   name: { flex: 1, fontSize: 17 },
   menuButton: { position: 'absolute', top: 0, right: -spacing.xs },
 });

@@ -61,7 +61,7 @@ function NextWaypointBanner({ track, progressM }: { track: PreparedTrack; progre
   const { waypoint, interval } = nextWaypoint;
   const category = getWaypointCategory(waypoint);
   const details = [t('follow.next'), formatDuration(interval.durationS)];
-  if (interval.gainM !== null)
+  if (interval.gainM !== null && interval.gainM >= 1)
     details.push(t('follow.gain', { gain: formatElevation(interval.gainM) }));
   return (
     <MapBanner

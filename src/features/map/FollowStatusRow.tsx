@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { FollowSession } from '@core/follow/followSession';
 import { useFormatter, useStores } from '@features/app/appContext';
@@ -11,6 +10,7 @@ import { spacing } from '@ui/tokens';
 
 import { AlertsButton } from './AlertsButton';
 import { getFollowStatus, type FollowStatus } from './followStatus';
+import { useLocationProblems } from './useLocationProblems';
 
 const STATUS_STYLES: Record<FollowStatus, Omit<BadgeProps, 'label'>> = {
   waiting: { icon: 'satellite-variant' },
@@ -33,9 +33,9 @@ interface FollowStatusRowProps {
 export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowStatusRowProps) {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
-  const { position, follow, toasts } = useStores();
-  const gpsStatus = useStore(position, (state) => state.gpsStatus);
-  const status = getFollowStatus(session, gpsStatus);
+  const { follow, toasts } = useStores();
+
+  const status = getFollowStatus(session, useLocationProblems().positionProblem);
 
   const duration = formatDuration(durationS);
   const estimates = [t(isFlatEstimate ? 'follow.flatTimeLeft' : 'follow.timeLeft', { duration })];

@@ -10,7 +10,7 @@ import { PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { MapTopBar } from '@features/common/map/MapTopBar';
 import { PointBanner } from '@features/common/map/PointBanner';
 import { TrackMap } from '@features/common/map/TrackMap';
-import type { MapCamera } from '@services/mapView';
+import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { CoordinatesSheet } from './CoordinatesSheet';
 import { FollowBanner } from './FollowBanner';
@@ -20,16 +20,14 @@ import { MapControls } from './MapControls';
 import { MapPanel } from './MapPanel';
 import { OffTrackBanner } from './OffTrackBanner';
 import { useFollowCamera } from './useFollowCamera';
+import { useOverviewCamera } from './useOverviewCamera';
 import { usePositionOverlay } from './usePositionOverlay';
 
+/** The panel's overlap and the attribution. */
+const COVERED_BOTTOM_HEIGHT = PANEL_OVERLAP + 36;
+
 /** The map with the user on it, the banners above it and the panel below it. */
-export function FollowView({
-  overviewCamera,
-  isTall,
-}: {
-  overviewCamera: MapCamera;
-  isTall: boolean;
-}) {
+export function FollowView({ isTall }: { isTall: boolean }) {
   const stores = useStores();
   const track = useStore(stores.follow, (state) => state.track);
   const { fix, headingDeg, session } = useStore(stores.position);
@@ -40,6 +38,9 @@ export function FollowView({
     null,
   );
   const cursorM = selection?.track === track ? selection.distanceM : null;
+  const [topBarHeight, setTopBarHeight] = useState(0);
+  const [mapSize, handleMapLayout] = useLayoutSize();
+  const overviewCamera = useOverviewCamera(mapSize, topBarHeight);
   const guidance = getReturnGuidance(session);
 
   const followCamera = useFollowCamera({
@@ -47,6 +48,7 @@ export function FollowView({
     bearingDeg: isCourseUp ? (headingDeg ?? 0) : 0,
     profile: track?.profile ?? 'hiking',
     targetDistanceM: guidance?.distanceM ?? null,
+    coveredHeight: topBarHeight - COVERED_BOTTOM_HEIGHT,
     overviewCamera,
     onRecenter: () => setSelection(null),
   });
@@ -66,23 +68,26 @@ export function FollowView({
 
   return (
     <>
-      <View style={styles.mapArea}>
-        <TrackMap
-          track={track}
-          camera={followCamera.camera}
-          pointLevel="all"
-          bottomInset={PANEL_OVERLAP}
-          isInteractive
-          progressM={session?.progressM}
-          overlay={overlay}
-          markers={markers}
-          onPointSelect={setSelectedPoint}
-          onUserGesture={followCamera.handleUserGesture}
-          onViewportChange={followCamera.handleViewportChange}
-        />
+      <View onLayout={handleMapLayout} style={styles.mapArea}>
+        {followCamera.camera && (
+          <TrackMap
+            track={track}
+            camera={followCamera.camera}
+            pointLevel="all"
+            bottomInset={PANEL_OVERLAP}
+            isInteractive
+            progressM={session?.progressM}
+            overlay={overlay}
+            markers={markers}
+            onPointSelect={setSelectedPoint}
+            onUserGesture={followCamera.handleUserGesture}
+            onViewportChange={followCamera.handleViewportChange}
+          />
+        )}
       </View>
       <MapPanel isTall={isTall} cursorM={cursorM} onCursorChange={moveCursor} />
       <MapTopBar
+        onHeightChange={setTopBarHeight}
         alert={<OffTrackBanner mapBearingDeg={mapBearingDeg} />}
         controls={
           <MapControls

@@ -70,6 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
+    marginBottom: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.alertBackground,
     boxShadow: FLOATING_SHADOW,

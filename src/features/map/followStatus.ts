@@ -1,13 +1,18 @@
 import type { FollowSession, TrackGuidance } from '@core/follow/followSession';
-import type { GpsStatus } from '@state/follow/positionStore';
+
+import type { PositionProblem } from './locationProblems';
 
 export type FollowStatus =
   'waiting' | 'noGps' | 'approaching' | 'offTrack' | 'nearTrack' | 'onTrack';
 
 /** Says "on track" only while a current fix supports it. */
-export function getFollowStatus(session: FollowSession, gpsStatus: GpsStatus): FollowStatus {
-  if (gpsStatus === 'off' || gpsStatus === 'lost') return 'noGps';
-  if (session.deviationM === null || session.followPhase === 'starting') return 'waiting';
+export function getFollowStatus(
+  session: FollowSession,
+  problem: PositionProblem | null,
+): FollowStatus {
+  if (problem === 'gpsWaiting') return 'waiting';
+  if (problem !== null && problem !== 'gpsWeak') return 'noGps';
+  if (session.lastFix === null || session.followPhase === 'starting') return 'waiting';
   if (session.followPhase === 'approaching') return 'approaching';
   if (session.offTrack) return 'offTrack';
   return session.offTrackFixCount > 0 ? 'nearTrack' : 'onTrack';

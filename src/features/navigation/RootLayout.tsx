@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useStores } from '@features/app/appContext';
 import { ImportNavigator } from '@features/import/ImportNavigator';
+import { OverlayHost } from '@ui/components/OverlayHost';
 import { useColors, useIsDarkTheme } from '@ui/theme';
 
 import { openTab } from './routes';
@@ -25,7 +25,7 @@ export function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Portal.Host>
+      <OverlayHost>
         {/* Swiping back from anywhere on the screen would take the chart's and the map's drags. */}
         <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="(tabs)" />
@@ -34,7 +34,7 @@ export function RootLayout() {
           <Stack.Screen name="track/[id]/download" options={MODAL_OPTIONS} />
           <Stack.Screen name="track/[id]/share" options={MODAL_OPTIONS} />
         </Stack>
-      </Portal.Host>
+      </OverlayHost>
       <ImportNavigator />
       <ToastHost />
     </ThemeProvider>

@@ -29,7 +29,7 @@ export function OfflineStorageSection() {
   }
   const totalBytes = regions.reduce((sum, region) => sum + region.sizeBytes, 0);
   return (
-    <Section title={`${t('offline.storage')} · ${formatFileSize(totalBytes)}`}>
+    <Section title={t('offline.storage')} detail={formatFileSize(totalBytes)}>
       {regions.map((region) => (
         <RegionRow key={region.id} region={region} />
       ))}

@@ -41,8 +41,8 @@ export function ThresholdSlider() {
         <Text variant="bodyStrong">{formatLength(thresholdM)}</Text>
       </View>
       <Slider
-        aria-label={t('alerts.threshold')}
-        aria-valuetext={formatLength(thresholdM)}
+        accessibilityLabel={t('alerts.threshold')}
+        accessibilityValue={{ text: formatLength(thresholdM) }}
         minimumValue={0}
         maximumValue={THRESHOLD_STEPS_M.length - 1}
         step={1}

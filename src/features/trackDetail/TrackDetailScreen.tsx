@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { PROFILE_ICONS } from '@features/common/icons';
@@ -42,15 +42,15 @@ function TrackDetail({ summary, track }: OpenTrackProps) {
   };
   const badges = useTrackBadges(summary);
 
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A screen that is hidden behind another reports a zero size and offset.
+    if (nativeEvent.layoutMeasurement.height === 0) return;
+    setIsScrolled(nativeEvent.contentOffset.y > HEADER_SOLID_OFFSET);
+  }
+
   return (
     <View style={styles.screen}>
-      <ScrollView
-        bounces={false}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > HEADER_SOLID_OFFSET)
-        }
-      >
+      <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
         <MapPreview summary={summary} track={track} cursorM={cursorM} />
         <View style={styles.content}>
           <View style={styles.heading}>

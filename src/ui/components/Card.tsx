@@ -11,11 +11,18 @@ export function Card({ children, style }: { children: ReactNode; style?: StylePr
   return <View style={[styles.card, style]}>{children}</View>;
 }
 
+interface SectionProps {
+  title?: string;
+  /** Follows the title and keeps its case, as a unit must. */
+  detail?: string;
+  children: ReactNode;
+}
+
 /** A card with a divider between its children, under an optional heading. */
-export function Section({ title, children }: { title?: string; children: ReactNode }) {
+export function Section({ title, detail, children }: SectionProps) {
   return (
     <View>
-      {title && <SectionTitle title={title} />}
+      {title && <SectionTitle title={title} detail={detail} />}
       <Card>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={index}>
@@ -28,11 +35,14 @@ export function Section({ title, children }: { title?: string; children: ReactNo
   );
 }
 
-function SectionTitle({ title }: { title: string }) {
+function SectionTitle({ title, detail }: Omit<SectionProps, 'children'>) {
   const styles = useStyles();
   return (
     <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
       {title}
+      {detail && (
+        <Text variant="label" color="textSecondary" style={styles.detail}>{` · ${detail}`}</Text>
+      )}
     </Text>
   );
 }
@@ -50,5 +60,6 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
   },
   title: { marginTop: spacing.sm, marginBottom: spacing.sm, marginHorizontal: spacing.xs },
+  detail: { textTransform: 'none' },
   divider: { backgroundColor: colors.border },
 }));

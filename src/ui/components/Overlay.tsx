@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useColors } from '../theme';
 import { TRANSITION_MS } from '../tokens';
+import { useAndroidBack } from '../useAndroidBack';
+import { useRegisterOverlay } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
@@ -22,15 +24,8 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
   const { t } = useTranslation();
   const { scrim } = useColors();
   const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, onDismiss]);
+  useAndroidBack(isFocused, onDismiss);
+  useRegisterOverlay(isFocused);
 
   if (!isFocused) return null;
   return (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
+    Keyboard.dismiss();
     offset.set(withTiming(0, { duration: TRANSITION_MS }));
   }, [offset]);
 
@@ -76,5 +77,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
   },
-  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  title: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
 }));

@@ -86,7 +86,7 @@ function InteractiveChart(props: ElevationChartProps) {
       <View
         collapsable={false}
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('chart.label')}
         aria-valuetext={cursorText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,15 +10,29 @@ interface MapTopBarProps {
   /** The column of round buttons at the right edge. */
   controls?: ReactNode;
   children: ReactNode;
+  /** Reports how far down the screen the alert and the banners reach. */
+  onHeightChange?: (height: number) => void;
 }
 
-export function MapTopBar({ alert, controls, children }: MapTopBarProps) {
-  const insets = useSafeAreaInsets();
+export function MapTopBar({ alert, controls, children, onHeightChange }: MapTopBarProps) {
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const [alertHeight, setAlertHeight] = useState(0);
+  const [bannersHeight, setBannersHeight] = useState(0);
+
+  useEffect(() => {
+    onHeightChange?.(top + alertHeight + bannersHeight);
+  }, [alertHeight, bannersHeight, onHeightChange, top]);
+
   return (
-    <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
-      {alert}
+    <View style={[styles.bar, { top }]}>
+      <View onLayout={({ nativeEvent }) => setAlertHeight(nativeEvent.layout.height)}>{alert}</View>
       <View style={styles.columns}>
-        <View style={[styles.column, styles.mainColumn]}>{children}</View>
+        <View
+          onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
+          style={[styles.column, styles.mainColumn]}
+        >
+          {children}
+        </View>
         <View style={styles.column}>{controls}</View>
       </View>
     </View>
@@ -30,7 +44,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   columns: {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -14,7 +15,9 @@ export type MapStyleNotice = 'noToken' | 'unavailable' | 'offlineSaved' | 'offli
 
 /** Chooses the style to draw at `center`, falling back to a saved one and then to none. */
 export function useMapStyle(preferredStyleId: MapStyleId, center: LatLon) {
-  const { hasAccessToken } = useServices().maps;
+  const { maps, system } = useServices();
+  const { hasAccessToken } = maps;
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const savedStyleId = useStore(useStores().offline, (state) =>
     selectOfflineStyle(state.regions, center, preferredStyleId),
@@ -32,13 +35,24 @@ export function useMapStyle(preferredStyleId: MapStyleId, center: LatLon) {
   if (loadedStyleId !== null && loadedStyleId !== styleId) setLoadedStyleId(null);
 
   useEffect(() => {
-    if (styleId === null || styleId === loadedStyleId || styleId === savedStyleId) return;
-    const timer = setTimeout(
-      () => setFailures((current) => ({ ...current, styleIds: [...current.styleIds, styleId] })),
-      STYLE_TIMEOUT_MS[isOnline ? 'online' : 'offline'],
-    );
-    return () => clearTimeout(timer);
-  }, [isOnline, loadedStyleId, savedStyleId, styleId]);
+    if (!isFocused || styleId === null || styleId === loadedStyleId || styleId === savedStyleId)
+      return;
+    const failStyle = () =>
+      setFailures((current) => ({ ...current, styleIds: [...current.styleIds, styleId] }));
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A native map requests its style only while it is on screen.
+    function restartTimer(isAppActive: boolean) {
+      clearTimeout(timer);
+      if (isAppActive)
+        timer = setTimeout(failStyle, STYLE_TIMEOUT_MS[isOnline ? 'online' : 'offline']);
+    }
+    restartTimer(system.isAppActive());
+    const unsubscribe = system.subscribeToAppActivity(restartTimer);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isFocused, isOnline, loadedStyleId, savedStyleId, styleId, system]);
 
   function getNotice(): MapStyleNotice | null {
     if (!hasAccessToken) return 'noToken';

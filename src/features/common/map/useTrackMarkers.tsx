@@ -18,7 +18,7 @@ import { MarkerCaption, PointMarker } from './markerViews';
 /** With more waypoints in view, their names would cover the map. */
 const MAX_CAPTION_COUNT = 4;
 const MAX_RIGHT_CAPTION_OFFSET = 70;
-const MIN_MAP_POINT_ZOOM = 11;
+const MIN_MAP_POINT_ZOOM = 12;
 /** Ends that are nearer to each other than this share one marker. */
 const SHARED_END_DISTANCE_M = 100;
 
