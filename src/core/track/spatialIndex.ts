@@ -49,7 +49,9 @@ interface EdgeProjection {
   planeDistance: number;
 }
 
-const EDGES_PER_GROUP = 16;
+const MIN_EDGES_PER_GROUP = 16;
+/** Flatbush sorts its boxes in one block, so groups grow on tracks over 200,000 points. */
+const TARGET_GROUP_COUNT = 12_500;
 const MAX_RELATIVE_ERROR = 0.001;
 
 export async function buildSpatialIndex(
@@ -66,12 +68,13 @@ export async function buildSpatialIndex(
     }
   });
 
+  const edgesPerGroup = Math.max(MIN_EDGES_PER_GROUP, Math.ceil(lats.length / TARGET_GROUP_COUNT));
   const groups: EdgeGroup[] = [];
   for (const [segmentIndex, firstIndex] of segmentStartIndices.entries()) {
     const lastIndex = (segmentStartIndices[segmentIndex + 1] ?? lats.length) - 1;
     await forEachRange(firstIndex, lastIndex, checkpoint, (rangeStart, rangeEnd) => {
-      for (let index = rangeStart; index < rangeEnd; index += EDGES_PER_GROUP) {
-        groups.push(createEdgeGroup(xs, ys, index, Math.min(index + EDGES_PER_GROUP, rangeEnd)));
+      for (let index = rangeStart; index < rangeEnd; index += edgesPerGroup) {
+        groups.push(createEdgeGroup(xs, ys, index, Math.min(index + edgesPerGroup, rangeEnd)));
       }
     });
   }
