@@ -35,7 +35,7 @@ export function createAppDriver(
     getControl,
     tap,
     openTab: (tab: 'library' | 'map' | 'settings') => tap(t(`tabs.${tab}`), 'tab'),
-    openTrack: (name: string) => getText(name).click(),
+    openTrack: (name: string) => tap(name),
     /** Taps the dimmed area above the open sheet or dialog. */
     async closeOverlay() {
       await getControl(t('common.close')).click({ position: { x: 20, y: 20 } });

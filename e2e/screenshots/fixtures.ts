@@ -37,11 +37,12 @@ export const test = baseTest.extend<Omit<ScreenshotOptions, 'startPath'> & Scree
       await phone.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     }),
 
-  openSample: ({ app, trackName }, provideFixture) =>
+  openSample: ({ app, simulation, trackName }, provideFixture) =>
     provideFixture(async () => {
       await app.importFiles([createSampleFile(trackName)]);
       await app.getText(app.t('toast.trackAdded')).waitFor();
       await app.waitForToastToHide();
       await app.openTrack(trackName);
+      await simulation.waitForMaps();
     }),
 });

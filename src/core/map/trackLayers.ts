@@ -11,7 +11,8 @@ export const ARROW_IMAGE_ID = 'senda-arrow';
 
 const LINE_WIDTH = 6;
 const CASING_WIDTH = 9.5;
-const DIM_OPACITY = 0.66;
+/** Any darker, and the style's own dark labels and contours could not be read. */
+const DIM_OPACITY = 0.52;
 
 export interface TrackLineColors {
   line: string;
@@ -47,6 +48,7 @@ function buildArrowLayer(id: string, source: string): SymbolLayerSpecification {
       'symbol-placement': 'line',
       'symbol-spacing': 70,
       'icon-image': ARROW_IMAGE_ID,
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 10, 0.9, 14, 1.35],
       'icon-rotation-alignment': 'map',
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,

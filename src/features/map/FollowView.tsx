@@ -74,6 +74,8 @@ export function FollowView({ isTall }: { isTall: boolean }) {
             track={track}
             camera={followCamera.camera}
             pointLevel="all"
+            // Names would cover the line back to the track.
+            areCaptionsHidden={guidance !== null}
             bottomInset={PANEL_OVERLAP}
             isInteractive
             progressM={session?.progressM}

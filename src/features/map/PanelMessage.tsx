@@ -25,7 +25,7 @@ export function PanelMessage({ leading, title, message, children }: PanelMessage
             <Text
               variant="secondary"
               color="textSecondary"
-              numberOfLines={3}
+              numberOfLines={4}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {message}

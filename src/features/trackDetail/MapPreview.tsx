@@ -10,20 +10,19 @@ import type { OpenTrackProps } from '@features/common/TrackRoute';
 import { openTrackScreen } from '@features/navigation/routes';
 import { useLayoutSize } from '@ui/useLayoutSize';
 
-export const MAP_PREVIEW_HEIGHT = 380;
+interface MapPreviewProps extends OpenTrackProps {
+  height: number;
+  cursorM: number | null;
+}
 
 /** A still map, so that it never takes the page's scroll. A tap opens the full-screen map. */
-export function MapPreview({
-  summary,
-  track,
-  cursorM,
-}: OpenTrackProps & { cursorM: number | null }) {
+export function MapPreview({ summary, track, height, cursorM }: MapPreviewProps) {
   const { t } = useTranslation();
   const [size, handleLayout] = useLayoutSize();
   const camera = useFittedCamera(summary.bounds, size, PANEL_OVERLAP);
   const markers = useCursorMarkers(cursorM === null ? null : getTrackPosition(track, cursorM));
   return (
-    <View onLayout={handleLayout} style={styles.preview}>
+    <View onLayout={handleLayout} style={[styles.preview, { height }]}>
       {camera && (
         <TrackMap
           track={track}
@@ -44,4 +43,4 @@ export function MapPreview({
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: MAP_PREVIEW_HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({ preview: { overflow: 'hidden' } });

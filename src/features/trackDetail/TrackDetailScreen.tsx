@@ -15,16 +15,20 @@ import { Card } from '@ui/components/Card';
 import { Text } from '@ui/components/Text';
 import { createStylesHook } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { AppearanceSection } from './AppearanceSection';
 import { DetailFooter } from './DetailFooter';
 import { DetailHeader } from './DetailHeader';
 import { ItinerarySection } from './ItinerarySection';
-import { MAP_PREVIEW_HEIGHT, MapPreview } from './MapPreview';
+import { MapPreview } from './MapPreview';
 import { StatisticsCard } from './StatisticsCard';
 
-/** Where the page's content reaches the header's buttons. */
-const HEADER_SOLID_OFFSET = MAP_PREVIEW_HEIGHT - 130;
+/** Leaves room for the chart, whose cursor moves a marker on the map. */
+const MAP_HEIGHT_RATIO = 0.44;
+/** The content reaches the header's buttons when this much of the map is left. */
+const HEADER_CLEARANCE = 130;
+const LONG_NAME_LENGTH = 40;
 
 export function TrackDetailScreen() {
   return <TrackRoute render={(props) => <TrackDetail {...props} />} />;
@@ -33,6 +37,8 @@ export function TrackDetailScreen() {
 function TrackDetail({ summary, track }: OpenTrackProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [size, handleLayout] = useLayoutSize();
+  const mapHeight = Math.round((size?.height ?? 0) * MAP_HEIGHT_RATIO);
   const [cursorM, setCursorM] = useState<number | null>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const [menuStep, setMenuStep] = useState<TrackMenuStep | null>(null);
@@ -45,38 +51,43 @@ function TrackDetail({ summary, track }: OpenTrackProps) {
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     // A screen that is hidden behind another reports a zero size and offset.
     if (nativeEvent.layoutMeasurement.height === 0) return;
-    setIsScrolled(nativeEvent.contentOffset.y > HEADER_SOLID_OFFSET);
+    setIsScrolled(nativeEvent.contentOffset.y > mapHeight - HEADER_CLEARANCE);
   }
 
   return (
-    <View style={styles.screen}>
-      <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
-        <MapPreview summary={summary} track={track} cursorM={cursorM} />
-        <View style={styles.content}>
-          <View style={styles.heading}>
-            <Text role="heading" variant="headline">
-              {summary.name}
-            </Text>
-            <BadgeRow badges={[profileBadge, ...badges]} />
-          </View>
-          <StatisticsCard
-            summary={summary}
-            track={track}
-            cursorM={cursorM}
-            onCursorChange={setCursorM}
-          />
-          <OfflineAreaCard summary={summary} />
-          <ItinerarySection track={track} />
-          <AppearanceSection summary={summary} />
-          <Card>
-            <TrackActions
+    <View onLayout={handleLayout} style={styles.screen}>
+      {size && (
+        <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
+          <MapPreview height={mapHeight} summary={summary} track={track} cursorM={cursorM} />
+          <View style={styles.content}>
+            <View style={styles.heading}>
+              <Text
+                role="heading"
+                variant={summary.name.length > LONG_NAME_LENGTH ? 'title' : 'headline'}
+              >
+                {summary.name}
+              </Text>
+              <BadgeRow badges={[profileBadge, ...badges]} />
+            </View>
+            <StatisticsCard
               summary={summary}
-              onRename={() => setMenuStep('rename')}
-              onDelete={() => setMenuStep('delete')}
+              track={track}
+              cursorM={cursorM}
+              onCursorChange={setCursorM}
             />
-          </Card>
-        </View>
-      </ScrollView>
+            <OfflineAreaCard summary={summary} />
+            <ItinerarySection track={track} />
+            <AppearanceSection summary={summary} />
+            <Card>
+              <TrackActions
+                summary={summary}
+                onRename={() => setMenuStep('rename')}
+                onDelete={() => setMenuStep('delete')}
+              />
+            </Card>
+          </View>
+        </ScrollView>
+      )}
       <DetailHeader summary={summary} isSolid={isScrolled} onOpenMenu={() => setMenuStep('menu')} />
       <DetailFooter summary={summary} />
       {menuStep && (

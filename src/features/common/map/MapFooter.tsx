@@ -46,16 +46,14 @@ export function MapFooter({
   const badge = notice && <Badge {...NOTICE_STYLES[notice]} label={t(`map.notice.${notice}`)} />;
   return (
     <View style={[styles.footer, { bottom: bottomInset + spacing.xs }]}>
-      <View style={styles.row}>
-        {notice === 'unavailable' ? (
-          <Pressable role="button" hitSlop={HIT_SLOP} onPress={onRetry} style={styles.notice}>
-            {badge}
-          </Pressable>
-        ) : (
-          <View style={styles.notice}>{badge}</View>
-        )}
-        {scaleViewport && <ScaleBar viewport={scaleViewport} />}
-      </View>
+      {notice === 'unavailable' ? (
+        <Pressable role="button" hitSlop={HIT_SLOP} onPress={onRetry} style={styles.notice}>
+          {badge}
+        </Pressable>
+      ) : (
+        <View style={styles.notice}>{badge}</View>
+      )}
+      {scaleViewport && <ScaleBar viewport={scaleViewport} />}
       {hasBaseMap && <Attribution />}
     </View>
   );
@@ -118,7 +116,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  notice: { flexShrink: 1 },
+  notice: { alignSelf: 'flex-start', maxWidth: '100%' },
   logo: { width: 88, height: 23 },
   chip: {
     paddingHorizontal: 6,
@@ -127,7 +125,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     opacity: 0.88,
   },
-  scale: { alignItems: 'center', paddingBottom: spacing.xs, pointerEvents: 'none' },
+  scale: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    paddingBottom: spacing.xs,
+    pointerEvents: 'none',
+  },
   scaleLine: {
     height: 5,
     marginTop: -3,

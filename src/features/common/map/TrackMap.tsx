@@ -27,6 +27,7 @@ interface TrackMapProps {
   track: PreparedTrack | null;
   camera: MapCamera;
   pointLevel: PointLevel;
+  areCaptionsHidden?: boolean;
   /** Height of whatever covers the bottom of the map. */
   bottomInset: number;
   isInteractive?: boolean;
@@ -67,6 +68,7 @@ export function TrackMap(props: TrackMapProps) {
   const trackMarkers = useTrackMarkers({
     track,
     level: pointLevel,
+    areCaptionsHidden: props.areCaptionsHidden,
     viewport,
     tileFeatures,
     onPointPress: onPointSelect,

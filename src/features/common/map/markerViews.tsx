@@ -9,6 +9,12 @@ import { FLOATING_SHADOW, radii, spacing, TOUCH_TARGET_SIZE } from '@ui/tokens';
 /** A marker is centred on its position, so a caption fills one half of a box twice as wide. */
 const CAPTION_WIDTH = 140;
 const CAPTION_GAP = 19;
+const CAPTION_CHARACTER_WIDTH = 7;
+
+/** Returns how far a caption reaches from its position. */
+export function estimateCaptionWidth(text: string): number {
+  return Math.min(CAPTION_WIDTH, CAPTION_GAP + spacing.md + text.length * CAPTION_CHARACTER_WIDTH);
+}
 
 interface PointMarkerProps {
   icon: IconName;

@@ -13,11 +13,10 @@ import { useServices, useSetting } from '@features/app/appContext';
 import type { MapMarker, MapViewport } from '@services/mapView';
 
 import { POI_ICONS } from '../icons';
-import { MarkerCaption, PointMarker } from './markerViews';
+import { estimateCaptionWidth, MarkerCaption, PointMarker } from './markerViews';
 
 /** With more waypoints in view, their names would cover the map. */
 const MAX_CAPTION_COUNT = 4;
-const MAX_RIGHT_CAPTION_OFFSET = 70;
 const MIN_MAP_POINT_ZOOM = 12;
 /** Ends that are nearer to each other than this share one marker. */
 const SHARED_END_DISTANCE_M = 100;
@@ -27,6 +26,7 @@ export type PointLevel = 'ends' | 'waypoints' | 'all';
 interface TrackMarkerOptions {
   track: PreparedTrack | null;
   level: PointLevel;
+  areCaptionsHidden?: boolean;
   viewport: MapViewport | null;
   tileFeatures: Feature[];
   onPointPress?: (point: PointOfInterest) => void;
@@ -54,7 +54,8 @@ export function useTrackMarkers(options: TrackMarkerOptions): MapMarker[] {
   }, [ends, language, level, pointsOfInterest, tileFeatures, viewport, waypoints]);
 
   const visibleWaypoints = visiblePoints.filter((point) => waypoints.includes(point));
-  const captionedPoints = visibleWaypoints.length <= MAX_CAPTION_COUNT ? visibleWaypoints : [];
+  const hasCaptions = !options.areCaptionsHidden && visibleWaypoints.length <= MAX_CAPTION_COUNT;
+  const captionedPoints = hasCaptions ? visibleWaypoints : [];
 
   return [
     ...captionedPoints
@@ -101,8 +102,9 @@ function getTrackEnds(track: PreparedTrack): (LatLon & { kind: 'start' | 'finish
 }
 
 /** A caption goes on the right unless that would take it off the screen. */
-function getCaptionSide(position: LatLon, viewport: MapViewport | null): 'left' | 'right' {
-  return viewport && getPixelOffset(position, viewport).x > MAX_RIGHT_CAPTION_OFFSET
-    ? 'left'
-    : 'right';
+function getCaptionSide(point: PointOfInterest, viewport: MapViewport | null): 'left' | 'right' {
+  if (!viewport) return 'right';
+  const edgeX = getPixelOffset({ lat: point.lat, lon: viewport.bounds[2] }, viewport).x;
+  const freeWidth = edgeX - getPixelOffset(point, viewport).x;
+  return freeWidth < estimateCaptionWidth(point.name) ? 'left' : 'right';
 }
