@@ -27,6 +27,9 @@ Object.assign(globalThis, { Buffer: undefined });
 jest.requireActual('@exodus/bytes/encoding.js');
 Object.assign(globalThis, { Buffer: nodeBuffer });
 
+// React captures a stack for each element that it creates, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 // A console error or warning fails the test that causes it.
 let consoleMessages: unknown[][] = [];
 

@@ -3,6 +3,9 @@ import { createFormatter, joinQuantity, type FormatterOptions } from './formatte
 /** Local time, so that the expected text holds in every time zone. */
 const AFTERNOON_MS = new Date(2026, 5, 1, 14, 5).getTime();
 
+beforeEach(() => jest.useFakeTimers({ now: AFTERNOON_MS }));
+afterEach(() => jest.useRealTimers());
+
 function createTestFormatter(options: Partial<FormatterOptions> = {}) {
   return createFormatter({
     language: 'en',
@@ -35,9 +38,9 @@ test.each([
 });
 
 test.each([
-  ['en', '12%', '1.5 GB', '1 Jun 2026'],
-  ['fr', '12 %', '1,5 Go', '1 juin 2026'],
-  ['es', '12 %', '1,5 GB', '1 jun 2026'],
+  ['en', '12%', '1.5 GB', '1 Jun 2025'],
+  ['fr', '12 %', '1,5 Go', '1 juin 2025'],
+  ['es', '12 %', '1,5 GB', '1 jun 2025'],
 ] as const)(
   'formats a percentage, a file size and a date in %s',
   (language, percent, size, date) => {
@@ -45,7 +48,7 @@ test.each([
 
     expect(formatter.formatPercent(12.4)).toBe(toNoBreakSpaces(percent));
     expect(formatter.formatFileSize(1_500_000_000)).toBe(toNoBreakSpaces(size));
-    expect(formatter.formatDate(AFTERNOON_MS)).toBe(date);
+    expect(formatter.formatDate('2025-06-01T12:00:00')).toBe(date);
   },
 );
 
@@ -76,6 +79,10 @@ test('shows a dash with no unit for a missing value', () => {
   const { formatElevation, getSpeedQuantity } = createTestFormatter();
 
   expect([formatElevation(null), joinQuantity(getSpeedQuantity(null))]).toEqual(['—', '—']);
+});
+
+test('leaves the current year out of a date', () => {
+  expect(createTestFormatter().formatDate('2026-03-09T12:00:00')).toBe('9 Mar');
 });
 
 test('shows no negative zero', () => {

@@ -1,6 +1,12 @@
 import type { Bounds } from '@core/geo/coordinates';
 
-import { fitBounds, getMetresPerPixel, getPixelOffset, getZoomForDistance } from './camera';
+import {
+  fitBounds,
+  getMetresPerPixel,
+  getPixelOffset,
+  getRaisedCenter,
+  getZoomForDistance,
+} from './camera';
 
 const SIZE = { width: 400, height: 400 };
 const PADDING = { top: 50, right: 50, bottom: 50, left: 50 };
@@ -46,4 +52,17 @@ test('gives 38.2 m a pixel at 60° N and zoom 10', () => {
 
 test('chooses the highest zoom that keeps a distance in view', () => {
   expect([3800, 3900].map((distanceM) => getZoomForDistance(60, distanceM, 100))).toEqual([10, 9]);
+});
+
+test.each([
+  [0, { x: 0, y: 80 }],
+  [90, { x: -80, y: 0 }],
+])('moves the centre ahead of the position at a bearing of %d degrees', (bearingDeg, offset) => {
+  const position = { lat: 45, lon: 6 };
+  const center = getRaisedCenter(position, 80, 15, bearingDeg);
+
+  expect(getPixelOffset(position, { center, zoom: 15 })).toEqual({
+    x: expect.closeTo(offset.x, 1),
+    y: expect.closeTo(offset.y, 1),
+  });
 });
