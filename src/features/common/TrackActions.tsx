@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,6 +8,7 @@ import { exportTrack } from '@state/exportTrack';
 import { RowDivider } from '@ui/components/Card';
 import { ListRow } from '@ui/components/ListRow';
 import { useColors } from '@ui/theme';
+import { useExclusiveAction } from '@ui/useExclusiveAction';
 
 interface TrackActionsProps {
   summary: TrackSummary;
@@ -24,20 +24,16 @@ export function TrackActions({ summary, onRename, onDelete, onDone }: TrackActio
   const colors = useColors();
   const services = useServices();
   const stores = useStores();
-  const [isExporting, setIsExporting] = useState(false);
 
   function shareImage() {
     onDone?.();
     openTrackScreen(summary.id, 'share');
   }
 
-  async function exportGpx() {
-    if (isExporting) return;
-    setIsExporting(true);
+  const [isExporting, exportGpx] = useExclusiveAction(async () => {
     await exportTrack(services, stores, summary);
-    setIsExporting(false);
     onDone?.();
-  }
+  });
 
   return (
     <>

@@ -6,7 +6,8 @@ import { useStore } from 'zustand';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 import type { TrackSummary } from '@core/track/track';
 import { useStores, useTrackSummary } from '@features/app/appContext';
-import { goBack, openTab } from '@features/navigation/routes';
+import { openTab } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { Button } from '@ui/components/Button';
 import { StackScreen } from '@ui/components/Screen';
 import { LoadingMessage, StatusMessage } from '@ui/components/StatusMessage';
@@ -19,6 +20,7 @@ export interface OpenTrackProps {
 /** Opens the track that the route names, and shows the loading, missing and failed states. */
 export function TrackRoute({ render }: { render: (props: OpenTrackProps) => ReactNode }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { id } = useLocalSearchParams<{ id: string }>();
   const summary = useTrackSummary(id);
   const isLibraryLoading = useStore(useStores().library, (state) => state.status === 'loading');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { Section } from '@ui/components/Card';
 import { Icon } from '@ui/components/Icon';
 import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
@@ -12,6 +12,7 @@ import { MAIN_BUTTON_HEIGHT, spacing } from '@ui/tokens';
 
 export function FaqScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const entries = Object.entries(t('faq.entries', { returnObjects: true }));
   return (
     <StackScreen title={t('faq.title')} onBack={goBack}>

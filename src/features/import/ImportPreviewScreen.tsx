@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,33 +19,42 @@ import { PreviewSummary } from './PreviewSummary';
 
 const SAVE_MODES = ['default', 'parts'] as const;
 
+/** What the user has entered. The import screen holds it, so that it outlasts a failed save. */
+export interface PreviewForm {
+  nameText: string;
+  mode: (typeof SAVE_MODES)[number];
+  partIndices: number[];
+}
+
+export function createPreviewForm({ name, parts }: ImportPreview): PreviewForm {
+  const partIndices = parts.flatMap((part, index) =>
+    part.isInDefault && !part.duplicateTrackId ? index : [],
+  );
+  return { nameText: name, mode: 'default', partIndices };
+}
+
 interface ImportPreviewScreenProps {
   itemId: string;
   preview: ImportPreview;
   hasSaveFailed: boolean;
+  form: PreviewForm;
+  onFormChange: (form: PreviewForm) => void;
   onClose: () => void;
 }
 
 export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
-  const { itemId, preview, hasSaveFailed, onClose } = props;
+  const { itemId, preview, hasSaveFailed, form, onFormChange, onClose } = props;
+  const { nameText, mode, partIndices } = form;
   const { t } = useTranslation();
   const { savePreview } = useStores().imports.getState();
-  const [nameText, setNameText] = useState(preview.name);
-  const [mode, setMode] = useState<(typeof SAVE_MODES)[number]>('default');
-  const [partIndices, setPartIndices] = useState(() =>
-    preview.parts.flatMap((part, index) =>
-      part.isInDefault && !part.duplicateTrackId ? index : [],
-    ),
-  );
   const name = normalizeTrackName(nameText);
   const isSeparate = mode === 'parts';
 
   function togglePart(partIndex: number) {
-    setPartIndices(
-      partIndices.includes(partIndex)
-        ? partIndices.filter((index) => index !== partIndex)
-        : [...partIndices, partIndex].sort((first, second) => first - second),
-    );
+    const nextIndices = partIndices.includes(partIndex)
+      ? partIndices.filter((index) => index !== partIndex)
+      : [...partIndices, partIndex].sort((first, second) => first - second);
+    onFormChange({ ...form, partIndices: nextIndices });
   }
 
   const header = (
@@ -62,7 +71,7 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
               label: t(`import.preview.mode.${value}`),
             }))}
             value={mode}
-            onChange={setMode}
+            onChange={(value) => onFormChange({ ...form, mode: value })}
           />
         </>
       )}
@@ -73,7 +82,12 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
           message={t('import.truncated.message')}
         />
       )}
-      {!isSeparate && <TrackNameField value={nameText} onChange={setNameText} />}
+      {!isSeparate && (
+        <TrackNameField
+          value={nameText}
+          onChange={(text) => onFormChange({ ...form, nameText: text })}
+        />
+      )}
       {!isSeparate && <PreviewSummary preview={preview} />}
     </View>
   );

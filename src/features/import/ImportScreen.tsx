@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '@features/app/appContext';
-import { goBack, openTab } from '@features/navigation/routes';
+import { openTab } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { Button, ButtonRow } from '@ui/components/Button';
 import { Section } from '@ui/components/Card';
 import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
 import { useAndroidBack } from '@ui/useAndroidBack';
 
-import { ImportPreviewScreen } from './ImportPreviewScreen';
+import { createPreviewForm, ImportPreviewScreen, type PreviewForm } from './ImportPreviewScreen';
 import { isUnfinished } from './ImportProgress';
 import { ImportResultRow } from './ImportResultRow';
 import { SingleImportStatus } from './SingleImportStatus';
@@ -18,10 +19,12 @@ import { SingleImportStatus } from './SingleImportStatus';
 /** Shows the running imports: one file in full, or several as a list with a result for each. */
 export function ImportScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { imports } = useStores();
   const navigation = useNavigation();
   const items = useStore(imports, (state) => state.items);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const [formsByItemId, setFormsByItemId] = useState<Record<string, PreviewForm>>({});
   const isSingle = items.length === 1;
   const shownItem = isSingle ? items[0] : items.find(({ id }) => id === selectedItemId);
 
@@ -41,6 +44,8 @@ export function ImportScreen() {
         itemId={shownItem.id}
         preview={shownItem.stage.preview}
         hasSaveFailed={shownItem.stage.hasSaveFailed}
+        form={formsByItemId[shownItem.id] ?? createPreviewForm(shownItem.stage.preview)}
+        onFormChange={(form) => setFormsByItemId({ ...formsByItemId, [shownItem.id]: form })}
         onClose={isSingle ? goBack : showList}
       />
     );

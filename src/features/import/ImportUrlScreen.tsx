@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { trackUrlSchema } from '@core/parsing/trackUrl';
 import { useIsOnline, useStores } from '@features/app/appContext';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import type { ImportFailure } from '@state/import/importItem';
 import { Button } from '@ui/components/Button';
 import { Notice } from '@ui/components/Notice';
@@ -18,6 +18,7 @@ import { useImportErrorText } from './useImportErrorText';
 
 export function ImportUrlScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { imports } = useStores();
   const { importFromUrl, dismissAllItems } = imports.getState();
   const navigation = useNavigation();

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStores, useTrackSummary } from '@features/app/appContext';
-import { goBack, openTrackFromLibrary } from '@features/navigation/routes';
+import { openTrackFromLibrary } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import type { ImportFailure, ImportItem } from '@state/import/importItem';
 import { Button } from '@ui/components/Button';
 import { StatusMessage } from '@ui/components/StatusMessage';
@@ -34,6 +35,7 @@ interface FailureMessageProps {
 
 function FailureMessage({ itemId, failure }: FailureMessageProps) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { saveItem } = useStores().imports.getState();
   return (
     <StatusMessage icon="file-alert-outline" tone="error" {...useImportErrorText(failure)}>

@@ -17,8 +17,3 @@ export function openTrackFromLibrary(trackId: string): void {
   openTab('/');
   openTrackScreen(trackId);
 }
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

@@ -10,7 +10,7 @@ import type { Profile } from '@core/track/track';
 import { useFormatter, useIsOnline, useServices } from '@features/app/appContext';
 import { BottomPanel } from '@features/common/BottomPanel';
 import { MapStylePicker } from '@features/common/map/MapStylePicker';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { ButtonRow } from '@ui/components/Button';
 import { Notice } from '@ui/components/Notice';
 import { Text } from '@ui/components/Text';
@@ -37,6 +37,7 @@ export function DownloadPanel({
   ...planProps
 }: DownloadPanelProps) {
   const { plan, freeByteCount } = planProps;
+  const goBack = useGoBack();
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

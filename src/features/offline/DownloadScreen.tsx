@@ -17,7 +17,7 @@ import { PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { TrackMap } from '@features/common/map/TrackMap';
 import { useFittedCamera } from '@features/common/map/useFittedCamera';
 import { TrackRoute, type OpenTrackProps } from '@features/common/TrackRoute';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { fixedColors, lightColors } from '@ui/tokens';
 import { useLayoutSize } from '@ui/useLayoutSize';
 
@@ -35,6 +35,7 @@ export function DownloadScreen() {
 
 function DownloadForm({ summary, track }: OpenTrackProps) {
   const { files } = useServices();
+  const goBack = useGoBack();
   const { offline } = useStores();
   const [defaultStyleId] = useSetting('mapStyleId');
   const [styleId, setStyleId] = useState(defaultStyleId);

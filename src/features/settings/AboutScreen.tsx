@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@features/app/appContext';
 import { MapCreditRows } from '@features/common/map/MapCreditRows';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { Section } from '@ui/components/Card';
 import { IconTile } from '@ui/components/IconTile';
 import { ListRow } from '@ui/components/ListRow';
@@ -19,6 +19,7 @@ const PRIVACY_TOPICS = [
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { system } = useServices();
   return (
     <StackScreen title={t('about.title')} onBack={goBack}>

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type Svg from 'react-native-svg';
@@ -7,12 +7,13 @@ import { createSafeFileName } from '@core/export/fileName';
 import { getShareImageCamera, SHARE_IMAGE_SIZE_PX } from '@core/map/shareImageLayout';
 import { useServices, useSetting, useStores } from '@features/app/appContext';
 import { TrackRoute, type OpenTrackProps } from '@features/common/TrackRoute';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { Button } from '@ui/components/Button';
 import { ScreenScrollView, StackScreen } from '@ui/components/Screen';
 import { Text } from '@ui/components/Text';
 import { createStylesHook, useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useExclusiveAction } from '@ui/useExclusiveAction';
 import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { ShareImage } from './ShareImage';
@@ -24,6 +25,7 @@ export function ShareScreen() {
 
 function SharePreview({ summary, track }: OpenTrackProps) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const styles = useStyles();
   const colors = useColors();
   const { svgCapture, files } = useServices();
@@ -33,12 +35,12 @@ function SharePreview({ summary, track }: OpenTrackProps) {
   const snapshot = useSnapshot(styleId, camera);
   const svg = useRef<Svg>(null);
   const [frameSize, handleLayout] = useLayoutSize();
-  const [isSharing, setIsSharing] = useState(false);
+
   const layoutSize = svgCapture.getLayoutSize(SHARE_IMAGE_SIZE_PX);
 
-  async function shareImage() {
+  const [isSharing, shareImage] = useExclusiveAction(async () => {
     if (!svg.current) return;
-    setIsSharing(true);
+
     try {
       const png = await svgCapture.capturePng(svg.current, SHARE_IMAGE_SIZE_PX);
       const name = createSafeFileName(summary.name, 'png');
@@ -46,8 +48,7 @@ function SharePreview({ summary, track }: OpenTrackProps) {
     } catch {
       toasts.getState().showToast({ kind: 'error', messageKey: 'shareFailed' });
     }
-    setIsSharing(false);
-  }
+  });
 
   const footer = (
     <Button

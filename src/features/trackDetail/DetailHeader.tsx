@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TrackSummary } from '@core/track/track';
-import { goBack, openTrackScreen } from '@features/navigation/routes';
+import { openTrackScreen } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { IconButton } from '@ui/components/IconButton';
 import { Text } from '@ui/components/Text';
 import { createStylesHook, useIsDarkTheme } from '@ui/theme';
@@ -20,6 +21,7 @@ interface DetailHeaderProps {
 
 export function DetailHeader({ summary, isSolid, onOpenMenu }: DetailHeaderProps) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

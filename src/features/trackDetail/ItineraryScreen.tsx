@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PreparedTrack } from '@core/track/preparedTrack';
 import { TrackRoute } from '@features/common/TrackRoute';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import { RowDivider } from '@ui/components/Card';
 import { StackScreen } from '@ui/components/Screen';
 
@@ -18,6 +18,7 @@ export function ItineraryScreen() {
 
 function Itinerary({ track }: { track: PreparedTrack }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const entries = useMemo(() => listItineraryEntries(track), [track]);
   return (

@@ -17,7 +17,7 @@ import { useCursorMarkers } from '@features/common/map/useCursorMarkers';
 import { useFittedCamera } from '@features/common/map/useFittedCamera';
 import { TrackFigures } from '@features/common/TrackFigures';
 import { TrackRoute, type OpenTrackProps } from '@features/common/TrackRoute';
-import { goBack } from '@features/navigation/routes';
+import { useGoBack } from '@features/navigation/useGoBack';
 import type { MapCamera, MapViewport } from '@services/mapView';
 import { IconButton } from '@ui/components/IconButton';
 import { Text } from '@ui/components/Text';
@@ -31,6 +31,7 @@ export function TrackExploreScreen() {
 
 function TrackExplorer({ summary, track }: OpenTrackProps) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   const fittedCamera = useFittedCamera(summary.bounds, size, PANEL_OVERLAP);
