@@ -10,10 +10,20 @@ export const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** Within this span, about 100 m, the planar formula equals the haversine to a micrometre. */
+const MAX_PLANAR_SPAN_DEG = 0.001;
+
 /** Returns the haversine distance. Takes scalars so that loops over columns allocate nothing. */
 export function getHaversineM(lat1: number, lon1: number, lat2: number, lon2: number): number {
-  const latSine = Math.sin(((lat2 - lat1) * RADIANS_PER_DEGREE) / 2);
-  const lonSine = Math.sin(((lon2 - lon1) * RADIANS_PER_DEGREE) / 2);
+  const latDelta = lat2 - lat1;
+  const lonDelta = lon2 - lon1;
+  // Nearly every edge of a recording is this short, and each Math call is costly without a JIT.
+  if (latDelta * latDelta + lonDelta * lonDelta < MAX_PLANAR_SPAN_DEG * MAX_PLANAR_SPAN_DEG) {
+    const eastDelta = lonDelta * Math.cos((lat1 + latDelta / 2) * RADIANS_PER_DEGREE);
+    return Math.sqrt(latDelta * latDelta + eastDelta * eastDelta) * METRES_PER_DEGREE;
+  }
+  const latSine = Math.sin((latDelta * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin((lonDelta * RADIANS_PER_DEGREE) / 2);
   const cosineProduct = Math.cos(lat1 * RADIANS_PER_DEGREE) * Math.cos(lat2 * RADIANS_PER_DEGREE);
   const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine > 1 ? 1 : haversine));
@@ -36,7 +46,8 @@ export function getBearingDeg(from: LatLon, to: LatLon): number {
 
 /** Returns `lon` shifted by whole turns to within 180 degrees of `referenceLon`. */
 export function unwrapLon(lon: number, referenceLon: number): number {
-  return lon - 360 * Math.round((lon - referenceLon) / 360);
+  const delta = lon - referenceLon;
+  return delta > -180 && delta < 180 ? lon : lon - 360 * Math.round(delta / 360);
 }
 
 /** Moves `origin` on the local tangent plane. Accurate for offsets of a few kilometres. */

@@ -25,7 +25,8 @@ const SHELTER_NAME_PATTERN =
 /** Water is never inferred from a name: "Dry spring" must not get a water icon. */
 export function getWaypointCategory({ symbol, name }: Waypoint): PoiCategory {
   const normalizedSymbol = symbol.trim().toLowerCase();
-  const match = SYMBOL_PATTERNS.find(([, pattern]) => pattern.test(normalizedSymbol));
+  const match =
+    normalizedSymbol && SYMBOL_PATTERNS.find(([, pattern]) => pattern.test(normalizedSymbol));
   if (match) return match[0];
   return SHELTER_NAME_PATTERN.test(name) ? 'shelter' : 'waypoint';
 }
