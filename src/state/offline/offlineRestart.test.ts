@@ -142,6 +142,31 @@ describe('the check at start', () => {
   });
 });
 
+describe('a load after one whose read failed', () => {
+  async function restartWithFailedRead(): Promise<OfflineHarness> {
+    await app.completeDownload(trackId);
+    const restarted = createOfflineHarness(app.getStoredData());
+    restarted.keyValueStore.setReadsFailing(true);
+    await restarted.loadStores();
+    return restarted;
+  }
+
+  test('restores the saved region', async () => {
+    const restarted = await restartWithFailedRead();
+    restarted.keyValueStore.setReadsFailing(false);
+    await restarted.loadStores();
+    expect(restarted.getRegions()).toEqual(app.getRegions());
+  });
+
+  test('keeps a download that was started in between', async () => {
+    const restarted = await restartWithFailedRead();
+    await restarted.startDownload(trackId, DARK_PLAN);
+    restarted.keyValueStore.setReadsFailing(false);
+    await restarted.loadStores();
+    expect(restarted.getStates()).toEqual(['complete', 'downloading']);
+  });
+});
+
 describe.each(['failWrite', 'interruptAtWrite'] as const)(
   'after %s and a restart',
   (injectFault) => {

@@ -22,7 +22,10 @@ import type { RegionResult } from './downloadRegion';
 /** The download queue. No action rejects. */
 interface OfflineState {
   regions: OfflineRegion[];
-  /** Reads the records, reconciles them with the packs and the library, and resumes the queue. */
+  /**
+   * Reads the records, reconciles them with the packs and the library, and resumes the queue.
+   * A later call does nothing, unless the records could not be read.
+   */
   loadRegions(): Promise<void>;
   /** Queues a download. It replaces the track's saved region only once it is complete. */
   startDownload(trackId: string, plan: DownloadPlan): Promise<void>;
@@ -47,6 +50,7 @@ export function createOfflineStore(
   // Every step that writes runs here, so a late write cannot restore a deleted record.
   const enqueue = createSerialQueue();
   let unreadableRegions: RegionIds[] = [];
+  let hasReadRecords = false;
   let loading: Promise<void> | undefined;
 
   const store = createStore<OfflineState>(() => ({
@@ -107,7 +111,8 @@ export function createOfflineStore(
   }
 
   function loadRegions(): Promise<void> {
-    loading ??= enqueue(async () => {
+    loading = enqueue(async () => {
+      if (hasReadRecords) return;
       await runOrShowToast(readAndReconcile(), 'regionsUnreadable');
       await discardRegionsOfDeletedTracks();
       refreshQueue();
@@ -117,15 +122,19 @@ export function createOfflineStore(
 
   async function readAndReconcile(): Promise<void> {
     const records = await repository.readRegions();
+    hasReadRecords = true;
     unreadableRegions = records.unreadableRegions;
+    // A download that was started after a failed read is in memory, and newer than its record.
+    const storedRegions = records.regions.filter(({ id }) => !findRegion(id));
     const packs = await services.maps.listPacks().catch((error: unknown) => {
       // The packs are probably intact, and without its records the map could not use them.
-      store.setState({ regions: records.regions });
+      store.setState({ regions: [...storedRegions, ...getRegions()] });
       throw error;
     });
-    store.setState({ regions: records.regions.map((region) => reconcileRegion(region, packs)) });
+    const reconciledRegions = storedRegions.map((region) => reconcileRegion(region, packs));
+    store.setState({ regions: [...reconciledRegions, ...getRegions()] });
 
-    const recordedIds = new Set([...records.regions, ...unreadableRegions].map(({ id }) => id));
+    const recordedIds = new Set([...getRegions(), ...unreadableRegions].map(({ id }) => id));
     const packRegionIds = [...new Set(packs.map((pack) => pack.regionId))];
     for (const regionId of packRegionIds.filter((id) => !recordedIds.has(id))) {
       await discardPacks(regionId);
