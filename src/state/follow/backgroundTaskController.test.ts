@@ -61,6 +61,15 @@ test('a new name and profile reach the running task', async () => {
   });
 });
 
+test('a new language reaches the running task', async () => {
+  const app = await createFollowingHarness();
+  await app.updateSettings({ language: 'fr' });
+  const translate = app.getStores().i18n.getFixedT('fr');
+  expect(app.location.backgroundTask?.notificationBody).toBe(
+    translate('notification.followingBody'),
+  );
+});
+
 test('fixes and unrelated settings do not restart the task', async () => {
   const app = await createFollowingHarness();
   const startBackgroundTask = jest.spyOn(app.location, 'startBackgroundTask');

@@ -1,22 +1,28 @@
 import { PROFILE_CADENCES } from '@core/follow/fixFilter';
 import { createSerialQueue } from '@core/scheduling/serialQueue';
-import type { BackgroundTaskOptions } from '@services/locationService';
+import type { Language } from '@core/settings/settings';
+import type { Profile } from '@core/track/track';
 
 import type { FollowContext } from './followContext';
 import type { InterruptionWatchdog } from './interruptionWatchdog';
 import { logRejection } from './logRejection';
 
-type TaskPlan =
-  | { action: 'keep' }
-  | { action: 'stop'; isUserAware: boolean }
-  | { action: 'run'; options: BackgroundTaskOptions; areLocationServicesEnabled: boolean };
+/** A change to any field restarts the task. */
+interface RunPlan {
+  action: 'run';
+  trackName: string;
+  profile: Profile;
+  language: Language;
+  areLocationServicesEnabled: boolean;
+}
+
+type TaskPlan = { action: 'keep' } | { action: 'stop'; isUserAware: boolean } | RunPlan;
 
 function getTaskPlan(context: FollowContext): TaskPlan {
   const { follow, isAppActive } = context.runtime.getState();
   const { permissions } = context.permissions.getState();
-  if (follow.status === 'idle' || !context.settings.getState().settings.alertsEnabled) {
-    return { action: 'stop', isUserAware: true };
-  }
+  const { alertsEnabled, language } = context.settings.getState().settings;
+  if (follow.status === 'idle' || !alertsEnabled) return { action: 'stop', isUserAware: true };
   // A read that is pending or has failed says nothing about what the user expects.
   if (follow.status !== 'active' || permissions === null) return { action: 'keep' };
   if (
@@ -27,14 +33,10 @@ function getTaskPlan(context: FollowContext): TaskPlan {
   }
   return {
     action: 'run',
+    trackName: follow.summary.name,
+    profile: follow.track.profile,
+    language,
     areLocationServicesEnabled: permissions.areLocationServicesEnabled,
-    options: {
-      intervalMs: PROFILE_CADENCES[follow.track.profile].intervalMs,
-      notificationTitle: context.i18n.t('notification.followingTitle', {
-        name: follow.summary.name,
-      }),
-      notificationBody: context.i18n.t('notification.followingBody'),
-    },
   };
 }
 
@@ -50,9 +52,13 @@ export function createBackgroundTaskController(
   /** False in a headless start, where the task is already running and Android refuses a start. */
   let hasBeenActive = runtime.getState().isAppActive;
 
-  async function startTask(options: BackgroundTaskOptions): Promise<void> {
+  async function startTask({ trackName, profile }: RunPlan): Promise<void> {
     try {
-      await location.startBackgroundTask(options);
+      await location.startBackgroundTask({
+        intervalMs: PROFILE_CADENCES[profile].intervalMs,
+        notificationTitle: i18n.t('notification.followingTitle', { name: trackName }),
+        notificationBody: i18n.t('notification.followingBody'),
+      });
       permissions.setState({ hasBackgroundTaskFailed: false });
     } catch {
       permissions.setState({ hasBackgroundTaskFailed: true });
@@ -74,7 +80,7 @@ export function createBackgroundTaskController(
       appliedPlanJson = planJson;
       // Scheduled first, so that a task that cannot start is reported too.
       await watchdog.scheduleNotification();
-      if (plan.areLocationServicesEnabled) await startTask(plan.options);
+      if (plan.areLocationServicesEnabled) await startTask(plan);
     }
   }
 
@@ -96,7 +102,6 @@ export function createBackgroundTaskController(
     void reconcile();
   });
   settings.subscribe(() => void reconcile());
-  i18n.on('languageChanged', () => void reconcile());
 
   return { reconcile };
 }
