@@ -12,7 +12,7 @@ export const storedFollowSessionSchema = z.object({
   lastFixAt: z.number().nullable(),
   progressM: z.number(),
   progressHypotheses: z.array(
-    z.object({ distanceM: z.number(), velocityMps: z.number().default(0), cost: z.number() }),
+    z.object({ distanceM: z.number(), velocityMps: z.number(), cost: z.number() }),
   ),
   coveredM: z.number(),
   backtrackM: z.number(),
