@@ -38,8 +38,8 @@ describe('data stored in format version 1', () => {
   });
 
   test('opens the points and waypoints of a track', async () => {
-    const { tracks, loadTrackContent } = (await openVersion1()).library.getState();
-    const { geometry, waypoints } = await loadTrackContent(tracks[0]!.id);
+    const { tracks, openTrack } = (await openVersion1()).library.getState();
+    const { geometry, waypoints } = await openTrack(tracks[0]!);
     expect([geometry.lats[5], geometry.lons[5]]).toEqual([45.816188, 6.8]);
     expect([...geometry.elevationsM]).toEqual([1200, 1230.5, NaN, 1290, 1310, 1280.2]);
     expect([...geometry.timesMs.subarray(2, 4)]).toEqual([Date.UTC(2026, 4, 20, 7, 10), NaN]);

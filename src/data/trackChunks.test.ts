@@ -1,11 +1,19 @@
 import type { TrackDraft } from '@core/track/track';
 import { startLibrary } from '@test/libraryHarness';
-import { createPoint, createRandomWalk, createSyntheticDraft } from '@test/syntheticTracks';
+import {
+  createPoint,
+  createRandomWalk,
+  createSyntheticDraft,
+  immediateCheckpoint,
+} from '@test/syntheticTracks';
+
+import { createTrackRepository } from './trackRepository';
 
 async function storeAndRead(draft: TrackDraft) {
-  const { addDrafts, getLibrary, keyValueStore } = await startLibrary();
+  const { addDrafts, keyValueStore } = await startLibrary();
   const [track] = await addDrafts(draft);
-  return { keyValueStore, content: await getLibrary().loadTrackContent(track!.id) };
+  const repository = createTrackRepository(keyValueStore);
+  return { keyValueStore, content: await repository.readContent(track!, immediateCheckpoint) };
 }
 
 function getMaxDifference(first: Float64Array, second: Float64Array): number {

@@ -1,5 +1,6 @@
 import type { Checkpoint } from '@core/scheduling/checkpoint';
 import type { TrackContent, TrackGeometry, Waypoint } from '@core/track/track';
+import { getSegmentRanges } from '@core/track/trackGeometry';
 
 const HEADER =
   '<?xml version="1.0" encoding="UTF-8"?>\n' +
@@ -53,8 +54,7 @@ function* formatElements(name: string, { geometry, waypoints }: TrackContent): G
   yield HEADER;
   for (const waypoint of waypoints) yield formatWaypoint(waypoint);
   yield `<trk>${formatTextElement('name', name)}\n`;
-  for (const [segmentIndex, start] of geometry.segmentStartIndices.entries()) {
-    const end = geometry.segmentStartIndices[segmentIndex + 1] ?? geometry.lats.length;
+  for (const { start, end } of getSegmentRanges(geometry)) {
     yield '<trkseg>\n';
     for (let index = start; index < end; index++) yield formatPoint(geometry, index);
     yield '</trkseg>\n';

@@ -7,9 +7,8 @@ import type { FollowSession } from './followSession';
 const MAX_REMAINING_M = 30;
 const MAX_END_DISTANCE_M = 50;
 const MIN_COVERED_M = 100;
-/** A short walk from the start and back also ends at the end of a closed track. */
-const MIN_CLOSED_COVERED_M = 1000;
-const MAX_CLOSED_GAP_M = 100;
+/** A short walk from the start and back also ends at the end of a loop. */
+const MIN_LOOP_COVERED_M = 1000;
 const RESUME_DISTANCE_M = 200;
 
 /** Moves a session between `following` and `arrived`. `fix` must be on the track. */
@@ -28,7 +27,7 @@ export function updateArrival(
 }
 
 function hasArrived(session: FollowSession, fix: Fix, track: PreparedTrack): boolean {
-  const minCoveredM = isClosed(track) ? MIN_CLOSED_COVERED_M : MIN_COVERED_M;
+  const minCoveredM = track.isLoop ? MIN_LOOP_COVERED_M : MIN_COVERED_M;
   return (
     track.distanceM - session.progressM <= MAX_REMAINING_M &&
     session.coveredM >= Math.min(minCoveredM, track.distanceM / 2) &&
@@ -36,17 +35,11 @@ function hasArrived(session: FollowSession, fix: Fix, track: PreparedTrack): boo
   );
 }
 
-/** The user can leave the end of a closed track along its last part or along its first. */
+/** The user can leave the end of a loop along its last part or along its first. */
 function hasResumed({ progressM }: FollowSession, track: PreparedTrack): boolean {
   const remainingM = track.distanceM - progressM;
-  const fromEndM = isClosed(track) ? Math.min(remainingM, progressM) : remainingM;
+  const fromEndM = track.isLoop ? Math.min(remainingM, progressM) : remainingM;
   return fromEndM >= RESUME_DISTANCE_M;
-}
-
-/** Returns true for a loop or an out-and-back. */
-function isClosed(track: PreparedTrack): boolean {
-  const { lats, lons } = track.geometry;
-  return getDistanceToEndM({ lat: lats[0]!, lon: lons[0]! }, track) <= MAX_CLOSED_GAP_M;
 }
 
 function getDistanceToEndM({ lat, lon }: LatLon, { geometry }: PreparedTrack): number {

@@ -4,7 +4,6 @@ import { getTrackInterval } from '@core/track/trackQueries';
 
 /** What lies ahead. Every interval starts at the user's progress. */
 export interface Outlook {
-  remaining: TrackInterval;
   nextWaypoint: { waypoint: Waypoint; interval: TrackInterval } | null;
   /** `climbNumber` starts at 1. */
   currentClimb: { climbNumber: number; climbCount: number; interval: TrackInterval } | null;
@@ -15,7 +14,6 @@ export function getOutlook(track: PreparedTrack, progressM: number): Outlook {
   const pass = track.waypointPasses.find(({ distanceM }) => distanceM > progressM);
   const climb = track.climbs.find(({ startM, endM }) => startM <= progressM && progressM < endM);
   return {
-    remaining: getIntervalTo(track.distanceM),
     nextWaypoint: pass
       ? { waypoint: pass.waypoint, interval: getIntervalTo(pass.distanceM) }
       : null,

@@ -1,4 +1,5 @@
 import type { SourceFormat } from '@core/track/track';
+import type { IndexRange } from '@core/track/trackGeometry';
 
 import { ELEMENT_ROLES, type ElementRole, type PointField } from './elementRoles';
 import {
@@ -12,7 +13,6 @@ import {
   appendPoint,
   createPointColumns,
   type DocumentPart,
-  type PointRange,
   type TrackDocument,
 } from './trackDocument';
 import type { XmlAttributes, XmlHandler } from './xmlStream';
@@ -46,7 +46,7 @@ export function createDocumentBuilder(sourceFormat: SourceFormat): DocumentBuild
   };
   const rolesByDepth: (ElementRole | undefined)[] = [];
   let part: DocumentPart | null = null;
-  let segment: PointRange | null = null;
+  let segment: IndexRange | null = null;
   let point: OpenPoint | null = null;
   // The text of the element `fieldElementName` is appended to `fieldOwner[field]`.
   let fieldOwner: Fields | null = null;

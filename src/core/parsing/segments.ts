@@ -1,14 +1,13 @@
 import { getHaversineM } from '@core/geo/coordinates';
 import { forEachRange, type Checkpoint } from '@core/scheduling/checkpoint';
 import type { TrackGeometry } from '@core/track/track';
-import { createTrackGeometry } from '@core/track/trackGeometry';
+import { createTrackGeometry, type IndexRange } from '@core/track/trackGeometry';
 
 import {
   countPoints,
   createPointColumns,
   POINT_COLUMN_NAMES,
   type PointColumns,
-  type PointRange,
 } from './trackDocument';
 import { clearFalseZeros } from './zeroElevations';
 
@@ -17,15 +16,15 @@ const MAX_JOINED_GAP_M = 200;
 /** Groups the segments that become one. A group of one point is dropped, unless all are. */
 async function groupSegments(
   { lats, lons }: PointColumns,
-  segments: PointRange[],
+  segments: IndexRange[],
   checkpoint: Checkpoint,
-): Promise<PointRange[][]> {
-  function getGapM({ end }: PointRange, { start }: PointRange): number {
+): Promise<IndexRange[][]> {
+  function getGapM({ end }: IndexRange, { start }: IndexRange): number {
     return getHaversineM(lats[end - 1]!, lons[end - 1]!, lats[start]!, lons[start]!);
   }
 
-  const groups: PointRange[][] = [];
-  let group: PointRange[] = [];
+  const groups: IndexRange[][] = [];
+  let group: IndexRange[] = [];
   await forEachRange(0, segments.length, checkpoint, (start, end) => {
     for (let index = start; index < end; index++) {
       const segment = segments[index]!;
@@ -42,7 +41,7 @@ async function groupSegments(
 /** Builds one geometry from `segments`, which must hold at least 2 points in all. */
 export async function assembleGeometry(
   points: PointColumns,
-  segments: PointRange[],
+  segments: IndexRange[],
   checkpoint: Checkpoint,
 ): Promise<TrackGeometry> {
   const groups = await groupSegments(points, segments, checkpoint);

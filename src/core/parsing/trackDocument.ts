@@ -1,10 +1,5 @@
 import type { SourceFormat, Waypoint } from '@core/track/track';
-
-/** A half-open range of point indices. */
-export interface PointRange {
-  start: number;
-  end: number;
-}
+import type { IndexRange } from '@core/track/trackGeometry';
 
 /** A GPX `trk` or TCX `Activity` (a track), or a GPX `rte` or TCX `Course` (a route). */
 export interface DocumentPart {
@@ -12,7 +7,7 @@ export interface DocumentPart {
   /** As written in the file; empty when absent. */
   name: string;
   /** None is empty. */
-  segments: PointRange[];
+  segments: IndexRange[];
 }
 
 /** What a file holds, before segments are joined and a name is chosen. */
@@ -71,6 +66,6 @@ export function appendPoint(
   points.timesMs[index] = timeMs;
 }
 
-export function countPoints(segments: PointRange[]): number {
+export function countPoints(segments: IndexRange[]): number {
   return segments.reduce((count, { start, end }) => count + end - start, 0);
 }

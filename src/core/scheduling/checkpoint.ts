@@ -1,14 +1,8 @@
 /**
  * Awaited between the steps of a long job. It lets the event loop run when the job has used its
- * time slice, and rejects with `JobCancelledError` once the job is cancelled.
+ * time slice, and rejects once the job is cancelled.
  */
 export type Checkpoint = () => Promise<void>;
-
-export class JobCancelledError extends Error {
-  constructor() {
-    super('The job was cancelled through its AbortSignal.');
-  }
-}
 
 const TIME_SLICE_MS = 24;
 const RANGE_LENGTH = 4096;
@@ -21,7 +15,7 @@ export function createCheckpoint(signal?: AbortSignal): Checkpoint {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }
-    if (signal?.aborted) throw new JobCancelledError();
+    if (signal?.aborted) throw new Error('The job was cancelled through its AbortSignal.');
   };
 }
 

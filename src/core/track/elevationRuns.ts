@@ -9,7 +9,7 @@ export interface ElevationRun {
   elevationsM: Float64Array;
 }
 
-/** Returns one run per segment that has any elevation, in track order. */
+/** Returns one run per segment that has an elevation, in track order. */
 export async function collectElevationRuns(
   geometry: TrackGeometry,
   checkpoint: Checkpoint,

@@ -26,9 +26,9 @@ export interface PreparedTrack {
   profile: Profile;
   geometry: TrackGeometry;
   distanceM: number;
-  /** Gain, loss and estimated duration in the direction of travel. They equal the summary's. */
+  isLoop: boolean;
+  /** Gain and estimated duration in the direction of travel. They equal the summary's. */
   gainM: number | null;
-  lossM: number | null;
   durationS: number;
   hasElevation: boolean;
   /** Indices into `geometry` of the simplified line to draw, one array per segment. */

@@ -10,6 +10,7 @@ import {
 import { forEachRange, type Checkpoint } from '@core/scheduling/checkpoint';
 
 import type { TrackGeometry } from './track';
+import { getSegmentRanges } from './trackGeometry';
 
 /** A point of the track, `distanceM` along it and `deviationM` from the queried position. */
 export type TrackMatch = LatLon & { distanceM: number; deviationM: number };
@@ -58,7 +59,7 @@ export async function buildSpatialIndex(
   geometry: TrackGeometry,
   checkpoint: Checkpoint,
 ): Promise<SpatialIndex> {
-  const { lats, lons, cumDistM, segmentStartIndices } = geometry;
+  const { lats, lons, cumDistM } = geometry;
   const xs = new Float64Array(lats.length);
   const ys = new Float64Array(lats.length);
   await forEachRange(0, lats.length, checkpoint, (rangeStart, rangeEnd) => {
@@ -70,9 +71,8 @@ export async function buildSpatialIndex(
 
   const edgesPerGroup = Math.max(MIN_EDGES_PER_GROUP, Math.ceil(lats.length / TARGET_GROUP_COUNT));
   const groups: EdgeGroup[] = [];
-  for (const [segmentIndex, firstIndex] of segmentStartIndices.entries()) {
-    const lastIndex = (segmentStartIndices[segmentIndex + 1] ?? lats.length) - 1;
-    await forEachRange(firstIndex, lastIndex, checkpoint, (rangeStart, rangeEnd) => {
+  for (const segment of getSegmentRanges(geometry)) {
+    await forEachRange(segment.start, segment.end - 1, checkpoint, (rangeStart, rangeEnd) => {
       for (let index = rangeStart; index < rangeEnd; index += edgesPerGroup) {
         groups.push(createEdgeGroup(xs, ys, index, Math.min(index + edgesPerGroup, rangeEnd)));
       }

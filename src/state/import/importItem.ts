@@ -1,7 +1,7 @@
 import type { TrackFileErrorCode } from '@core/parsing/trackFileError';
 import type { SourceType, TrackStatistics } from '@core/track/track';
 
-export type ImportErrorCode =
+type ImportErrorCode =
   | TrackFileErrorCode
   // The content could not be obtained or kept.
   | 'unreadable'

@@ -23,9 +23,9 @@ async function previewContents(...contents: (string | Uint8Array)[]) {
     saveParts: (partIndices: number[]) =>
       stores.imports.getState().savePreview(stores.getItemId(), { kind: 'parts', partIndices }),
     async loadWaypointNames() {
-      const { tracks, loadTrackContent } = stores.library.getState();
-      const trackContents = await Promise.all(tracks.map(({ id }) => loadTrackContent(id)));
-      return trackContents.map(({ waypoints }) => waypoints.map(({ name }) => name));
+      const { tracks, openTrack } = stores.library.getState();
+      const preparedTracks = await Promise.all(tracks.map(openTrack));
+      return preparedTracks.map(({ waypoints }) => waypoints.map(({ name }) => name));
     },
   };
 }

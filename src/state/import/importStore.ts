@@ -22,8 +22,7 @@ interface ImportState {
   savePreview(itemId: string, selection: ImportSelection): Promise<void>;
   /** Saves a `duplicate` item anyway, or repeats the save of one that failed with `saveFailed`. */
   saveItem(itemId: string): Promise<void>;
-  /** Removes an item and cancels it if it is unfinished. A cancelled item saves nothing. */
-  dismissItem(itemId: string): void;
+  /** Removes the items and cancels the unfinished ones. A cancelled item saves nothing. */
   dismissAllItems(): void;
 }
 
@@ -98,11 +97,6 @@ export function createImportStore(
     importFromUrl: (url) => importOnce({ type: 'url', url }),
     savePreview: async (itemId, selection) => jobsByItemId.get(itemId)?.savePreview(selection),
     saveItem: async (itemId) => jobsByItemId.get(itemId)?.saveAnyway(),
-    dismissItem(itemId) {
-      jobsByItemId.get(itemId)?.cancel();
-      jobsByItemId.delete(itemId);
-      set(({ items }) => ({ items: items.filter((item) => item.id !== itemId) }));
-    },
     dismissAllItems() {
       jobsByItemId.forEach((job) => job.cancel());
       jobsByItemId.clear();

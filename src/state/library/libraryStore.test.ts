@@ -39,9 +39,7 @@ describe('adding', () => {
       await new Promise((resolve) => setTimeout(resolve, 0));
     });
     await loading;
-    expect((await harness.getLibrary().loadTrackContent(track!.id)).geometry.lats.length).toBe(
-      10_001,
-    );
+    expect((await harness.getLibrary().openTrack(track!)).geometry.lats).toHaveLength(10_001);
   });
 });
 

@@ -4,7 +4,7 @@ import { createCheckpoint, type Checkpoint } from '@core/scheduling/checkpoint';
 import { createSerialQueue } from '@core/scheduling/serialQueue';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 import { prepareTrack } from '@core/track/prepareTrack';
-import type { SourceType, TrackContent, TrackDraft, TrackSummary } from '@core/track/track';
+import type { SourceType, TrackDraft, TrackSummary } from '@core/track/track';
 import { getNextTrackColor } from '@core/track/trackColors';
 import { compareCreationTimes } from '@core/track/trackList';
 import { normalizeTrackName } from '@core/track/trackName';
@@ -40,7 +40,6 @@ interface LibraryState {
    * rejects when it cannot be read.
    */
   loadTrackSummary(trackId: string): Promise<TrackSummary | null>;
-  loadTrackContent(trackId: string): Promise<TrackContent>;
   /** Loads and prepares a track for `summary.profile` and `summary.isReversed`, with a small cache. */
   openTrack(summary: TrackSummary): Promise<PreparedTrack>;
 }
@@ -157,12 +156,6 @@ export function createLibraryStore(
     return true;
   }
 
-  async function loadTrackContent(trackId: string) {
-    const summary = await loadTrackSummary(trackId);
-    if (summary === null) throw new Error(`No track has trackId="${trackId}".`);
-    return repository.readContent(summary, createCheckpoint());
-  }
-
   const store = createStore<LibraryState>(() => ({
     status: 'loading',
     tracks: [],
@@ -173,7 +166,6 @@ export function createLibraryStore(
     updateTrack,
     deleteTrack: (trackId) => enqueue(() => removeTrack(trackId)),
     loadTrackSummary,
-    loadTrackContent,
     openTrack: preparedTracks.getTrack,
   }));
   return store;
