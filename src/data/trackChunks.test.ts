@@ -1,5 +1,5 @@
 import type { TrackDraft } from '@core/track/track';
-import { startLibrary } from '@test/libraryHarness';
+import { startLibrary } from '@test/stores/libraryHarness';
 import {
   createPoint,
   createRandomWalk,

@@ -1,10 +1,10 @@
-import { createImportStores } from '@test/importStores';
+import { createImportHarness } from '@test/stores/importHarness';
 import { createSingleTrackGpx, readContent } from '@test/trackFiles';
 
 import { exportTrack } from './exportTrack';
 
 async function createStoresWithTrack() {
-  const stores = createImportStores();
+  const stores = createImportHarness();
   await stores.importContents(createSingleTrackGpx('Lac/Col'));
   return { stores, services: stores.services, summary: stores.library.getState().tracks[0]! };
 }

@@ -1,7 +1,7 @@
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import { createFakeSystemService } from '@dev/fakes/fakeSystemService';
 import { createI18n } from '@i18n/createI18n';
-import { createLibraryHarness, restartLibrary } from '@test/libraryHarness';
+import { createLibraryHarness, restartLibrary } from '@test/stores/libraryHarness';
 
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';

@@ -1,5 +1,5 @@
 import type { PackRequest, PackResult } from '@services/mapService';
-import { createFakeOfflineManager } from '@test/fakeOfflineManager';
+import { createFakeOfflineManager } from '@test/device/fakeOfflineManager';
 
 import { createMapService } from '../mapService';
 

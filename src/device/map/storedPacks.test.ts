@@ -1,4 +1,4 @@
-import { createFakeOfflineManager } from '@test/fakeOfflineManager';
+import { createFakeOfflineManager } from '@test/device/fakeOfflineManager';
 
 import { deletePacks, listPacks } from './storedPacks';
 

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import type { MapMarker } from '@services/mapView';
-import { createMarker, loadStyle, renderNativeMapView } from '@test/renderNativeMapView';
+import { createMarker, loadStyle, renderNativeMapView } from '@test/device/renderNativeMapView';
 
 jest.mock(
   '@maplibre/maplibre-react-native',
-  () => jest.requireActual('@test/mapLibreMock').mapLibreMock,
+  () => jest.requireActual('@test/device/mapLibreMock').mapLibreMock,
 );
 
 /** At zoom 12, the world is 512 * 4096 dp wide. */

@@ -1,7 +1,7 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { screen } from '@testing-library/react-native';
 
-import { nativeMap } from '@test/mapLibreMock';
+import { nativeMap } from '@test/device/mapLibreMock';
 import {
   createLayer,
   createMarker,
@@ -9,11 +9,11 @@ import {
   emitMapEvent,
   loadStyle,
   renderNativeMapView,
-} from '@test/renderNativeMapView';
+} from '@test/device/renderNativeMapView';
 
 jest.mock(
   '@maplibre/maplibre-react-native',
-  () => jest.requireActual('@test/mapLibreMock').mapLibreMock,
+  () => jest.requireActual('@test/device/mapLibreMock').mapLibreMock,
 );
 
 beforeEach(() => {

@@ -1,18 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Feature } from 'geojson';
 
-import { nativeMap } from '@test/mapLibreMock';
+import { nativeMap } from '@test/device/mapLibreMock';
 import {
   createLayer,
   emitMapEvent,
   loadStyle,
   renderNativeMapView,
   VIEW_STATE,
-} from '@test/renderNativeMapView';
+} from '@test/device/renderNativeMapView';
 
 jest.mock(
   '@maplibre/maplibre-react-native',
-  () => jest.requireActual('@test/mapLibreMock').mapLibreMock,
+  () => jest.requireActual('@test/device/mapLibreMock').mapLibreMock,
 );
 
 beforeEach(() => {

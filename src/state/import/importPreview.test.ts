@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { createImportStores } from '@test/importStores';
+import { createImportHarness } from '@test/stores/importHarness';
 import { createGpx, createPointElements, createTrackElement } from '@test/trackFiles';
 
 const COURSE = readFileSync('test/fixtures/tracks/course.tcx');
@@ -13,7 +13,7 @@ const TREK = createGpx(
 );
 
 async function previewContents(...contents: (string | Uint8Array)[]) {
-  const stores = createImportStores();
+  const stores = createImportHarness();
   stores.services.files.deliverIncomingFiles(contents.map((content) => ({ name: null, content })));
   await stores.waitForStage(({ status }) => status === 'preview');
   return {
@@ -64,7 +64,7 @@ test('reports a duplicate that was saved after the preview appeared', async () =
 });
 
 test('previews a picked file that holds several tracks', async () => {
-  const { importContents, getStages } = createImportStores();
+  const { importContents, getStages } = createImportHarness();
   await importContents(TREK);
   expect(getStages()).toMatchObject([
     { preview: { parts: [{ name: 'Stage' }, { name: 'Stage (2)' }] } },

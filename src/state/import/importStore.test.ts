@@ -1,5 +1,5 @@
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
-import { createImportStores } from '@test/importStores';
+import { createImportHarness } from '@test/stores/importHarness';
 import { createSingleTrackGpx } from '@test/trackFiles';
 
 const WALK = createSingleTrackGpx('Walk');
@@ -9,7 +9,7 @@ const TRACK_URL = 'https://example.org/Lake%20loop.gpx';
 
 describe('from the device', () => {
   test('gives each picked file its own result', async () => {
-    const { importContents, getStages, getTrackNames } = createImportStores();
+    const { importContents, getStages, getTrackNames } = createImportHarness();
     await importContents(WALK, '<html>', new Error('Denied'), new Uint8Array(21 * 1024 ** 2), RIDE);
     expect(getStages()).toMatchObject([
       { status: 'saved', isTruncated: false },
@@ -22,20 +22,20 @@ describe('from the device', () => {
   });
 
   test('reports that a saved file was cut short', async () => {
-    const { importContents, getStages } = createImportStores();
+    const { importContents, getStages } = createImportHarness();
     await importContents(WALK.slice(0, -10));
     expect(getStages()).toMatchObject([{ status: 'saved', isTruncated: true }]);
   });
 
   test('shows a toast when the picker fails', async () => {
-    const { services, imports, toasts } = createImportStores();
+    const { services, imports, toasts } = createImportHarness();
     services.files.queuePickedFiles(new Error('No picker'));
     await imports.getState().importFromDevice();
     expect(toasts.getState().lastToast?.messageKey).toBe('pickerFailed');
   });
 
   test('reports increasing progress while reading', async () => {
-    const { imports, importContents, getStages } = createImportStores();
+    const { imports, importContents, getStages } = createImportHarness();
     const fractions: (number | null)[] = [];
     imports.subscribe(() => {
       const [stage] = getStages();
@@ -49,14 +49,14 @@ describe('from the device', () => {
 
 describe('from a URL', () => {
   test('names an unnamed track after the address', async () => {
-    const { services, imports, library } = createImportStores();
+    const { services, imports, library } = createImportHarness();
     services.network.setResponse(TRACK_URL, { body: createSingleTrackGpx('') });
     await imports.getState().importFromUrl(TRACK_URL);
     expect(library.getState().tracks).toMatchObject([{ name: 'Lake loop', sourceType: 'url' }]);
   });
 
   test('saves nothing from a web page', async () => {
-    const { services, imports, getStages, getTrackNames } = createImportStores();
+    const { services, imports, getStages, getTrackNames } = createImportHarness();
     services.network.setResponse(TRACK_URL, { body: '<!DOCTYPE html><html></html>' });
     await imports.getState().importFromUrl(TRACK_URL);
     expect(getStages()).toEqual([{ status: 'failed', errorCode: 'webPage' }]);
@@ -64,7 +64,7 @@ describe('from a URL', () => {
   });
 
   test('fails as offline without a network', async () => {
-    const { services, imports, getStages } = createImportStores();
+    const { services, imports, getStages } = createImportHarness();
     services.network.setOnline(false);
     await imports.getState().importFromUrl(TRACK_URL);
     expect(getStages()).toEqual([{ status: 'failed', errorCode: 'offline' }]);
@@ -72,7 +72,7 @@ describe('from a URL', () => {
 
   test('times out after 20 s', async () => {
     jest.useFakeTimers();
-    const { services, imports, getStages } = createImportStores();
+    const { services, imports, getStages } = createImportHarness();
     services.network.setResponse(TRACK_URL, 'stalled');
     void imports.getState().importFromUrl(TRACK_URL);
     await jest.advanceTimersByTimeAsync(19_999);
@@ -86,7 +86,7 @@ describe('from a URL', () => {
 
 describe('duplicates', () => {
   test('saves one track from two copies picked together', async () => {
-    const { importContents, getStages, library } = createImportStores();
+    const { importContents, getStages, library } = createImportHarness();
     await importContents(WALK, WALK);
     const trackIds = library.getState().tracks.map(({ id }) => id);
     expect(getStages()).toMatchObject([
@@ -96,15 +96,15 @@ describe('duplicates', () => {
   });
 
   test('finds a duplicate before the library has loaded', async () => {
-    const firstRun = createImportStores();
+    const firstRun = createImportHarness();
     await firstRun.importContents(WALK);
-    const secondRun = createImportStores(firstRun.services.keyValueStore);
+    const secondRun = createImportHarness(firstRun.services.keyValueStore);
     await secondRun.importContents(WALK);
     expect(secondRun.getStages()).toMatchObject([{ status: 'duplicate' }]);
   });
 
   test('saves a duplicate once on a double tap', async () => {
-    const { importContents, imports, getItemId, getTrackNames } = createImportStores();
+    const { importContents, imports, getItemId, getTrackNames } = createImportHarness();
     await importContents(WALK, WALK);
     const { saveItem } = imports.getState();
     await Promise.all([saveItem(getItemId(1)), saveItem(getItemId(1))]);
@@ -112,13 +112,13 @@ describe('duplicates', () => {
   });
 
   test('starts one import on a double tap on the sample', async () => {
-    const { imports } = createImportStores();
+    const { imports } = createImportHarness();
     await Promise.all([imports.getState().importSample(), imports.getState().importSample()]);
     expect(imports.getState().items).toMatchObject([{ sourceType: 'sample' }]);
   });
 
   test('opens one picker on a double tap', async () => {
-    const { importContents, getTrackNames } = createImportStores();
+    const { importContents, getTrackNames } = createImportHarness();
     await Promise.all([importContents(WALK), importContents(RIDE)]);
     expect(getTrackNames()).toEqual(['Walk']);
   });
@@ -126,7 +126,7 @@ describe('duplicates', () => {
 
 describe('failures and cancellation', () => {
   test('saves on a retry after a failed write', async () => {
-    const { services, importContents, imports, getItemId, getStages } = createImportStores();
+    const { services, importContents, imports, getItemId, getStages } = createImportHarness();
     services.keyValueStore.setWritesFailing(true);
     await importContents(WALK);
     expect(getStages()).toEqual([{ status: 'failed', errorCode: 'saveFailed' }]);
@@ -136,7 +136,7 @@ describe('failures and cancellation', () => {
   });
 
   test('writes nothing when cancelled while reading', async () => {
-    const { services, importContents, imports, waitForStage } = createImportStores();
+    const { services, importContents, imports, waitForStage } = createImportHarness();
     const reading = waitForStage((stage) => stage.status === 'running' && stage.progress !== 0);
     await Promise.all([
       importContents(LONG_WALK),
@@ -151,13 +151,13 @@ describe('failures and cancellation', () => {
         if (keyValueStore.writes.length === writeCount) imports.getState().dismissAllItems();
       },
     });
-    const { importContents, imports } = createImportStores(keyValueStore);
+    const { importContents, imports } = createImportHarness(keyValueStore);
     await importContents(WALK);
     expect(keyValueStore.getEntries()).toEqual({});
   });
 
   test('imports the next file after a cancelled download', async () => {
-    const { services, imports, waitForStage, getTrackNames } = createImportStores();
+    const { services, imports, waitForStage, getTrackNames } = createImportHarness();
     services.network.setResponse(TRACK_URL, 'stalled');
     void imports.getState().importFromUrl(TRACK_URL);
     await waitForStage(({ status }) => status === 'running');

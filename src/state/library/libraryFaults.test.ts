@@ -4,7 +4,7 @@ import {
   restartLibrary,
   startLibrary,
   type LibraryHarness,
-} from '@test/libraryHarness';
+} from '@test/stores/libraryHarness';
 
 /** Asserts that every listed track opens whole and that no other track has a stored key. */
 async function expectConsistentStorage({ getLibrary, keyValueStore }: LibraryHarness) {

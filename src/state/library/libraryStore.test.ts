@@ -5,7 +5,7 @@ import {
   createNamedDraft,
   restartLibrary,
   startLibrary,
-} from '@test/libraryHarness';
+} from '@test/stores/libraryHarness';
 
 describe('adding', () => {
   test('a restart shows the same summaries in the same order', async () => {

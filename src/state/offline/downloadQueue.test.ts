@@ -5,7 +5,7 @@ import {
   OUTDOORS_PLAN,
   startOfflineHarness,
   type OfflineHarness,
-} from '@test/offlineHarness';
+} from '@test/stores/offlineHarness';
 
 let app: OfflineHarness;
 let trackId: string;

@@ -1,4 +1,8 @@
-import { flushPromises, startOfflineHarness, type OfflineHarness } from '@test/offlineHarness';
+import {
+  flushPromises,
+  startOfflineHarness,
+  type OfflineHarness,
+} from '@test/stores/offlineHarness';
 
 let app: OfflineHarness;
 let trackId: string;

@@ -5,7 +5,7 @@ import {
   flushPromises,
   startOfflineHarness,
   type OfflineHarness,
-} from '@test/offlineHarness';
+} from '@test/stores/offlineHarness';
 
 let app: OfflineHarness;
 let trackId: string;

@@ -1,21 +1,13 @@
 import type { TrackDraft } from '@core/track/track';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
-import { createFakeSystemService } from '@dev/fakes/fakeSystemService';
-import { createI18n } from '@i18n/createI18n';
-import { createLibraryStore } from '@state/library/libraryStore';
-import { createSettingsStore } from '@state/settingsStore';
-import { createToastStore } from '@state/toastStore';
+import { createStores } from '@state/stores';
+import { createRandomWalk, createSyntheticDraft, immediateCheckpoint } from '@test/syntheticTracks';
 
-import { createRandomWalk, createSyntheticDraft, immediateCheckpoint } from './syntheticTracks';
-
-/** Creates the settings and library stores over a copy of `initialEntries`, and loads nothing. */
+/** Creates the real stores over a copy of `initialEntries`, and loads nothing. */
 export function createLibraryHarness(initialEntries: Record<string, string> = {}) {
   const keyValueStore = createFakeKeyValueStore({ initialEntries });
-  const services = { keyValueStore, system: createFakeSystemService() };
-  const i18n = createI18n();
-  const toasts = createToastStore();
-  const settings = createSettingsStore(services, { i18n, toasts });
-  const library = createLibraryStore(services, { settings, toasts });
+  const { i18n, toasts, settings, library } = createStores(createFakeServices({ keyValueStore }));
   return {
     keyValueStore,
     i18n,

@@ -1,23 +1,15 @@
 import { planBoxDownload, planCorridorDownload } from '@core/offline/downloadPlan';
 import type { DownloadPlan, StoredPack } from '@core/offline/offlineRegion';
-import { createFakeFileService } from '@dev/fakes/fakeFileService';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import { createFakeMapService } from '@dev/fakes/fakeMapService';
-import { createFakeNetworkService } from '@dev/fakes/fakeNetworkService';
-import { createFakeSystemService } from '@dev/fakes/fakeSystemService';
-import { createI18n } from '@i18n/createI18n';
-import { createConnectivityStore } from '@state/connectivityStore';
-import { createLibraryStore } from '@state/library/libraryStore';
-import { createOfflineStore } from '@state/offline/offlineStore';
-import { createSettingsStore } from '@state/settingsStore';
-import { createToastStore } from '@state/toastStore';
-
+import { createStores } from '@state/stores';
 import {
   createPoint,
   createSyntheticDraft,
   immediateCheckpoint,
   prepareSyntheticTrack,
-} from './syntheticTracks';
+} from '@test/syntheticTracks';
 
 export const OUTDOORS_PLAN = planBoxDownload([6.8, 45.85, 6.98, 45.98], 'outdoors', 'hiking');
 export const DARK_PLAN = planBoxDownload([6.8, 45.85, 6.98, 45.98], 'dark', 'hiking');
@@ -40,20 +32,13 @@ export async function createTwoPackPlan(): Promise<DownloadPlan> {
   return planCorridorDownload(track, 'outdoors', 'hiking');
 }
 
-/** The real offline and library stores over fakes, before anything is loaded. */
+/** Creates the real stores over fakes, with shortcuts that drive downloads, and loads nothing. */
 export function createOfflineHarness(storedData?: StoredData) {
-  const network = createFakeNetworkService();
-  const services = {
-    files: createFakeFileService(),
+  const services = createFakeServices({
     keyValueStore: createFakeKeyValueStore({ initialEntries: storedData?.entries }),
     maps: createFakeMapService({ initialPacks: storedData?.packs }),
-    system: createFakeSystemService(),
-  };
-  const toasts = createToastStore();
-  const connectivity = createConnectivityStore(network);
-  const settings = createSettingsStore(services, { i18n: createI18n(), toasts });
-  const library = createLibraryStore(services, { settings, toasts });
-  const offline = createOfflineStore(services, { toasts, connectivity, library });
+  });
+  const { toasts, library, offline } = createStores(services);
   const getRegions = () => offline.getState().regions;
 
   async function startDownload(trackId: string, plan = OUTDOORS_PLAN): Promise<void> {
@@ -106,7 +91,7 @@ export function createOfflineHarness(storedData?: StoredData) {
 
     async setOnline(isOnline: boolean): Promise<void> {
       services.maps.setOnline(isOnline);
-      network.setOnline(isOnline);
+      services.network.setOnline(isOnline);
       await flushPromises();
     },
   };
