@@ -1,6 +1,6 @@
 import { createBundledPoiService } from '@data/bundledPoiService';
 
-import { downloadFile, loadSampleBytes, pickBrowserFiles } from './browser/browserFiles';
+import { saveFileToDisk, loadSampleBytes, pickBrowserFiles } from './browser/browserFiles';
 import { loadKeyValueStore } from './browser/browserStorage';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { createFakeFileService } from './fakes/fakeFileService';
@@ -14,7 +14,7 @@ export async function createPreviewFakes(): Promise<FakeServices> {
     files: createFakeFileService({
       loadSampleBytes,
       pickFiles: pickBrowserFiles,
-      onFileShared: downloadFile,
+      onFileShared: saveFileToDisk,
     }),
     keyValueStore: await loadKeyValueStore(),
     maps: createSimulatedMapService(),

@@ -41,7 +41,7 @@ test('a follow resumed after a restart alerts from the background', async ({
   await app.tap('Follow on map');
   await expect(app.getText('On track')).toBeVisible();
   await simulation.restartApp();
-  await expect(app.getText('Following')).toBeVisible();
+  await expect(app.getText('On track')).toBeVisible();
 
   await simulation.setAppInBackground(true);
   await simulation.leaveTrack(120);

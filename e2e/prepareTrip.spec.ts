@@ -42,6 +42,10 @@ test('a downloaded map draws after a restart in airplane mode', async ({ phone, 
   await app.tap('Download');
   await expect(app.getText('Available offline')).toBeVisible();
 
+  await app.tap('Full-screen map');
+  await app.tap('Map style');
+  await app.tap('Outdoors', 'radio');
+
   await simulation.setToggle('isOffline', true);
   await simulation.restartApp();
   await app.openTrack('Khangjim Loop');

@@ -24,7 +24,7 @@ export async function pickBrowserFiles(): Promise<FakeFile[]> {
   );
 }
 
-export function downloadFile(file: Omit<OutgoingFile, 'chunks'> & { content: string }): void {
+export function saveFileToDisk(file: Omit<OutgoingFile, 'chunks'> & { content: string }): void {
   const { name, mimeType, encoding, content } = file;
   const data =
     encoding === 'base64'

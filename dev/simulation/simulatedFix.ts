@@ -53,8 +53,8 @@ export function findExitBearingDeg(track: PreparedTrack, distanceM: number, offs
 
 export function getSimulatedHeadingDeg(conditions: Conditions, track: PreparedTrack): number {
   const { distanceM, isWalkingBackwards } = conditions;
-  const behind = getTrackPosition(track, clampToTrack(track, distanceM - HEADING_BASELINE_M));
-  const ahead = getTrackPosition(track, clampToTrack(track, distanceM + HEADING_BASELINE_M));
+  const behind = getTrackPosition(track, distanceM - HEADING_BASELINE_M);
+  const ahead = getTrackPosition(track, distanceM + HEADING_BASELINE_M);
   return isWalkingBackwards ? getBearingDeg(ahead, behind) : getBearingDeg(behind, ahead);
 }
 

@@ -5,7 +5,6 @@ import type english from '@i18n/locales/en.json';
 export interface Toast {
   kind: 'success' | 'info' | 'error';
   messageKey: keyof typeof english.toast;
-  values?: Record<string, string | number>;
 }
 
 interface ToastState {

@@ -4,6 +4,8 @@ import { getAverageGradePercent } from '@core/track/trackQueries';
 
 /** Shorter steps would turn elevation noise into stripes. */
 const MIN_STEP_LENGTH_M = 200;
+/** Longer steps would average a climb away with the descent after it. */
+const MAX_STEP_LENGTH_M = 2000;
 /** Below this a stretch counts as flat and takes the descent colour. */
 const MIN_CLIMB_GRADE_PERCENT = 1.5;
 
@@ -31,6 +33,7 @@ export function getGradeBands(
   maxStepCount: number,
 ): GradeBand[] {
   const lengthM = toM - fromM;
+  if (lengthM / maxStepCount > MAX_STEP_LENGTH_M) return getClimbBands(track, fromM, toM);
   const stepCount = Math.max(1, Math.min(maxStepCount, Math.floor(lengthM / MIN_STEP_LENGTH_M)));
   const bands: GradeBand[] = [];
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
@@ -42,5 +45,23 @@ export function getGradeBands(
     if (lastBand?.gradeClass === gradeClass) lastBand.toM = stepToM;
     else bands.push({ fromM: stepFromM, toM: stepToM, gradeClass });
   }
+  return bands;
+}
+
+/** Returns one band per climb, by its average grade, and bands of class 0 between them. */
+function getClimbBands(track: PreparedTrack, fromM: number, toM: number): GradeBand[] {
+  const bands: GradeBand[] = [];
+  let coveredToM = fromM;
+  function extendTo(distanceM: number, gradeClass: number) {
+    const bandToM = Math.min(distanceM, toM);
+    if (bandToM <= coveredToM) return;
+    bands.push({ fromM: coveredToM, toM: bandToM, gradeClass });
+    coveredToM = bandToM;
+  }
+  for (const { startM, endM, averageGradePercent } of track.climbs) {
+    extendTo(startM, 0);
+    extendTo(endM, getGradeClass(averageGradePercent, track.profile));
+  }
+  extendTo(toM, 0);
   return bands;
 }

@@ -71,6 +71,10 @@ export function createFormatter(options: FormatterOptions) {
     return formatNumber(value, Math.round(value * 10) % 10 === 0 ? 0 : 1);
   }
 
+  function formatPercent(percent: number): string {
+    return `${formatNumber(percent)}${language === 'en' ? '' : NO_BREAK_SPACE}%`;
+  }
+
   /** Leaves out the year when it is the current one. */
   function formatDate(isoDate: string): string {
     const date = new Date(isoDate);
@@ -136,8 +140,9 @@ export function createFormatter(options: FormatterOptions) {
     formatFileSize,
     formatElevation: (elevationM: number | null) => joinQuantity(getElevationQuantity(elevationM)),
     formatDistance: (distanceM: number) => joinQuantity(getDistanceQuantity(distanceM)),
-    formatPercent: (percent: number) =>
-      `${formatNumber(percent)}${language === 'en' ? '' : NO_BREAK_SPACE}%`,
+    formatPercent,
+    /** Rounds down, so that only a finished job reads 100%. */
+    formatProgress: (fraction: number) => formatPercent(Math.floor(fraction * 100)),
 
     formatTime: (timeMs: number) =>
       timeFormat.format(new Date(timeMs)).replace(/\u202F/g, NO_BREAK_SPACE),

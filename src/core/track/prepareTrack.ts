@@ -11,6 +11,7 @@ import { buildSpatialIndex } from './spatialIndex';
 import { estimateDurations } from './timeEstimates';
 import type { TrackContent, TrackStatistics, TrackSummary } from './track';
 import { getTotalDistanceM, reverseGeometry, scaleGeometryDistance } from './trackGeometry';
+import { getTravelFigures } from './travelFigures';
 import { findWaypointPasses } from './waypointPasses';
 
 /**
@@ -23,6 +24,7 @@ export async function prepareTrack(
   checkpoint: Checkpoint,
 ): Promise<PreparedTrack> {
   const { id, profile, isReversed } = summary;
+  const { gainM, durationS } = getTravelFigures(summary);
   const orientedGeometry = isReversed
     ? await reverseGeometry(content.geometry, checkpoint)
     : content.geometry;
@@ -39,8 +41,8 @@ export async function prepareTrack(
     geometry,
     distanceM,
     isLoop: summary.isLoop,
-    gainM: isReversed ? summary.lossM : summary.gainM,
-    durationS: summary.estimatedDurationsS[profile][isReversed ? 'reversed' : 'forward'],
+    gainM,
+    durationS,
     hasElevation: elevationRuns.length > 0,
     lineIndices: await simplifyLine(orientedGeometry, checkpoint),
     waypoints: content.waypoints,

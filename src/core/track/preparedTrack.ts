@@ -17,6 +17,8 @@ export interface Climb {
 export interface WaypointPass {
   waypoint: Waypoint;
   distanceM: number;
+  /** How far the waypoint is from the track here. */
+  deviationM: number;
 }
 
 /** A stored track, oriented in the direction of travel and ready to draw and follow. */

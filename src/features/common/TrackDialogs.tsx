@@ -6,7 +6,7 @@ import type { TrackSummary } from '@core/track/track';
 import { normalizeTrackName } from '@core/track/trackName';
 import { useStores } from '@features/app/appContext';
 import { ButtonRow } from '@ui/components/Button';
-import { DeleteDialog, Dialog } from '@ui/components/Dialog';
+import { ConfirmDialog, Dialog } from '@ui/components/Dialog';
 
 import { TrackNameField } from './TrackNameField';
 
@@ -63,7 +63,8 @@ export function DeleteTrackDialog(props: TrackDialogProps & { onDeleted?: () => 
   }
 
   return (
-    <DeleteDialog
+    <ConfirmDialog
+      confirmLabel={t('common.delete')}
       title={t('deleteTrack.title')}
       message={t(isFollowed ? 'deleteTrack.followedMessage' : 'deleteTrack.message', {
         name: summary.name,

@@ -17,7 +17,7 @@ export function isUnfinished(stage: ImportStage): stage is UnfinishedStage {
 export function ImportProgress({ stage }: { stage: UnfinishedStage }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatPercent } = useFormatter();
+  const { formatProgress } = useFormatter();
   const label = t(`import.step.${stage.status === 'queued' ? 'queued' : stage.step}`);
   const progress = stage.status === 'queued' ? 0 : stage.progress;
   return (
@@ -29,7 +29,7 @@ export function ImportProgress({ stage }: { stage: UnfinishedStage }) {
         {progress === null ? (
           <ActivityIndicator color={colors.success} />
         ) : (
-          <Text variant="secondaryStrong">{formatPercent(Math.floor(progress * 100))}</Text>
+          <Text variant="secondaryStrong">{formatProgress(progress)}</Text>
         )}
       </View>
       <ProgressBar label={label} progress={progress ?? 0} />

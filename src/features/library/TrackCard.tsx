@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getTravelFigures } from '@core/format/travelFigures';
+import { getTravelFigures } from '@core/track/travelFigures';
 import type { TrackSummary } from '@core/track/track';
 import { useFormatter } from '@features/app/appContext';
 import { PROFILE_ICONS } from '@features/common/icons';

@@ -1,18 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { filterTracks, sortTracks } from '@core/track/trackList';
 import { useFormatter, useSetting, useStores, useTrackSummary } from '@features/app/appContext';
 import { TrackMenu } from '@features/common/TrackMenu';
-import { Notice } from '@ui/components/Notice';
+
 import { StatusMessage } from '@ui/components/StatusMessage';
 import { spacing } from '@ui/tokens';
 
 import { LibraryToolbar } from './LibraryToolbar';
 import { TrackCard } from './TrackCard';
+import { UnreadableTracksNotice } from './UnreadableTracksNotice';
 
 export function TrackList() {
   const { t } = useTranslation();
@@ -56,25 +57,6 @@ export function TrackList() {
   );
 }
 
-function UnreadableTracksNotice() {
-  const { t } = useTranslation();
-  const unreadableTracks = useStore(useStores().library, (state) => state.unreadableTracks);
-  if (unreadableTracks.length === 0) return null;
-  const isFromNewerVersion = unreadableTracks.some(({ reason }) => reason === 'newerVersion');
-  return (
-    <View style={styles.notice}>
-      <Notice
-        icon="file-alert-outline"
-        title={t('library.unreadable.title', { count: unreadableTracks.length })}
-        message={t(
-          isFromNewerVersion ? 'library.unreadable.newerVersion' : 'library.unreadable.corrupt',
-        )}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  notice: { paddingBottom: spacing.md },
 });

@@ -60,13 +60,13 @@ function NextWaypointBanner({ track, progressM }: { track: PreparedTrack; progre
 
   const { waypoint, interval } = nextWaypoint;
   const category = getWaypointCategory(waypoint);
-  const details = [t('follow.next'), formatDuration(interval.durationS)];
+  const details = [formatDuration(interval.durationS)];
   if (interval.gainM !== null && interval.gainM >= 1)
     details.push(t('follow.gain', { gain: formatElevation(interval.gainM) }));
   return (
     <MapBanner
       icon={POI_ICONS[category]}
-      title={waypoint.name || t(`poi.${category}`)}
+      title={t('follow.next', { name: waypoint.name || t(`poi.${category}`) })}
       value={formatDistance(interval.distanceM)}
       detail={details.join(' · ')}
     />

@@ -33,7 +33,7 @@ export function FollowChart({ track, progressM, cursorM, onCursorChange }: Follo
 
   return (
     <>
-      <View style={styles.header}>
+      <View style={[styles.header, cursorM !== null && styles.coveredHeader]}>
         <Text
           variant="caption"
           color="textSecondary"
@@ -77,5 +77,7 @@ export function FollowChart({ track, progressM, cursorM, onCursorChange }: Follo
 
 const styles = StyleSheet.create({
   header: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The cursor's figures take this line.
+  coveredHeader: { opacity: 0, pointerEvents: 'none' },
   climb: { flex: 1 },
 });

@@ -17,7 +17,7 @@ import { FollowChart } from './FollowChart';
 import { FollowStatusRow } from './FollowStatusRow';
 
 export interface FollowPanelOptions {
-  isTall: boolean;
+  hasRoomForChart: boolean;
   cursorM: number | null;
   onCursorChange: (distanceM: number) => void;
 }
@@ -27,18 +27,25 @@ interface FollowPanelProps extends FollowPanelOptions {
   session: FollowSession;
 }
 
-export function FollowPanel({ track, session, isTall, cursorM, onCursorChange }: FollowPanelProps) {
+export function FollowPanel({
+  track,
+  session,
+  hasRoomForChart,
+  cursorM,
+  onCursorChange,
+}: FollowPanelProps) {
   const { t } = useTranslation();
   const { getSpeedQuantity, getDistanceQuantity, getElevationQuantity } = useFormatter();
   const speedMps = useStore(useStores().position, (state) => state.speedMps);
-  const [isChartVisible, setIsChartVisible] = useState(isTall);
+  const [isChartChosen, setIsChartChosen] = useState<boolean | null>(null);
+  const isChartVisible = isChartChosen ?? hasRoomForChart;
   const remaining = getTrackInterval(track, session.progressM, track.distanceM);
-  const toggleChart = () => setIsChartVisible(!isChartVisible);
+  const toggleChart = () => setIsChartChosen(!isChartVisible);
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-12, 12])
-    .onEnd(({ translationY }) => setIsChartVisible(translationY < 0));
+    .onEnd(({ translationY }) => setIsChartChosen(translationY < 0));
 
   return (
     <BottomPanel style={styles.panel}>

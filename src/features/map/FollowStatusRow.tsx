@@ -2,18 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FollowSession } from '@core/follow/followSession';
-import { useFormatter, useStores } from '@features/app/appContext';
+import { useFormatter } from '@features/app/appContext';
 import { Badge, type BadgeProps } from '@ui/components/Badge';
-import { Button } from '@ui/components/Button';
+
 import { COMPACT_FONT_SCALE, Text } from '@ui/components/Text';
 import { spacing } from '@ui/tokens';
 
 import { AlertsButton } from './AlertsButton';
 import { getFollowStatus, type FollowStatus } from './followStatus';
+import { StopButton } from './StopButton';
 import { useLocationProblems } from './useLocationProblems';
 
 const STATUS_STYLES: Record<FollowStatus, Omit<BadgeProps, 'label'>> = {
   waiting: { icon: 'satellite-variant' },
+  locationNeeded: { icon: 'crosshairs-question' },
   noGps: { icon: 'crosshairs-off', tone: 'error' },
   approaching: { icon: 'map-marker-distance' },
   offTrack: { icon: 'alert', tone: 'error' },
@@ -33,7 +35,6 @@ interface FollowStatusRowProps {
 export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowStatusRowProps) {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
-  const { follow, toasts } = useStores();
 
   const status = getFollowStatus(session, useLocationProblems().positionProblem);
 
@@ -46,11 +47,6 @@ export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowSt
     );
   }
 
-  function stopFollow() {
-    void follow.getState().stopFollow();
-    toasts.getState().showToast({ kind: 'success', messageKey: 'followStopped' });
-  }
-
   return (
     <View style={styles.row}>
       <View style={styles.status}>
@@ -60,14 +56,7 @@ export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowSt
         </Text>
       </View>
       <AlertsButton />
-      <Button
-        variant="secondary"
-        isCompact
-        icon="stop"
-        iconColor="error"
-        label={t('follow.stop')}
-        onPress={stopFollow}
-      />
+      <StopButton />
     </View>
   );
 }

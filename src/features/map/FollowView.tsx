@@ -26,12 +26,16 @@ import { usePositionOverlay } from './usePositionOverlay';
 /** The panel's overlap and the attribution. */
 const COVERED_BOTTOM_HEIGHT = PANEL_OVERLAP + 36;
 
+/** With less height below the banners, the chart stays collapsed until the user opens it. */
+const MIN_HEIGHT_FOR_CHART = 520;
+
 /** The map with the user on it, the banners above it and the panel below it. */
-export function FollowView({ isTall }: { isTall: boolean }) {
+export function FollowView({ screenHeight }: { screenHeight: number }) {
   const stores = useStores();
   const track = useStore(stores.follow, (state) => state.track);
   const { fix, headingDeg, session } = useStore(stores.position);
   const [isCourseUp] = useSetting('isCourseUp');
+  const [defaultProfile] = useSetting('defaultProfile');
   const [selectedPoint, setSelectedPoint] = useState<PointOfInterest | null>(null);
   const [isCoordinatesSheetOpen, setIsCoordinatesSheetOpen] = useState(false);
   const [selection, setSelection] = useState<{ track: PreparedTrack; distanceM: number } | null>(
@@ -46,9 +50,9 @@ export function FollowView({ isTall }: { isTall: boolean }) {
   const followCamera = useFollowCamera({
     position: fix,
     bearingDeg: isCourseUp ? (headingDeg ?? 0) : 0,
-    profile: track?.profile ?? 'hiking',
+    profile: track?.profile ?? defaultProfile,
     targetDistanceM: guidance?.distanceM ?? null,
-    coveredHeight: topBarHeight - COVERED_BOTTOM_HEIGHT,
+    offsetPx: getPositionOffsetPx(mapSize?.height ?? 0, topBarHeight, isCourseUp),
     overviewCamera,
     onRecenter: () => setSelection(null),
   });
@@ -73,7 +77,7 @@ export function FollowView({ isTall }: { isTall: boolean }) {
           <TrackMap
             track={track}
             camera={followCamera.camera}
-            pointLevel="all"
+            markerDetail="all"
             // Names would cover the line back to the track.
             areCaptionsHidden={guidance !== null}
             bottomInset={PANEL_OVERLAP}
@@ -87,7 +91,11 @@ export function FollowView({ isTall }: { isTall: boolean }) {
           />
         )}
       </View>
-      <MapPanel isTall={isTall} cursorM={cursorM} onCursorChange={moveCursor} />
+      <MapPanel
+        hasRoomForChart={screenHeight - topBarHeight >= MIN_HEIGHT_FOR_CHART}
+        cursorM={cursorM}
+        onCursorChange={moveCursor}
+      />
       <MapTopBar
         onHeightChange={setTopBarHeight}
         alert={<OffTrackBanner mapBearingDeg={mapBearingDeg} />}
@@ -118,6 +126,13 @@ export function FollowView({ isTall }: { isTall: boolean }) {
       )}
     </>
   );
+}
+
+/** Centres the position in the uncovered part of the map, or lower when the way ahead is up. */
+function getPositionOffsetPx(mapHeight: number, topBarHeight: number, isCourseUp: boolean): number {
+  const uncoveredHeight = Math.max(0, mapHeight - topBarHeight - COVERED_BOTTOM_HEIGHT);
+  const centeringPx = Math.max(0, topBarHeight - COVERED_BOTTOM_HEIGHT) / 2;
+  return centeringPx + (isCourseUp ? uncoveredHeight / 4 : 0);
 }
 
 const styles = StyleSheet.create({ mapArea: { flex: 1 } });

@@ -1,9 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetting } from '@features/app/appContext';
-import { MapStyleSheet } from '@features/common/map/MapStyleSheet';
+import { MapStyleButton } from '@features/common/map/MapStyleButton';
 import { IconButton } from '@ui/components/IconButton';
+
+import { CompassNeedle } from './CompassNeedle';
 
 interface MapControlsProps {
   trackId: string | undefined;
@@ -15,7 +16,6 @@ interface MapControlsProps {
 export function MapControls({ trackId, isCentered, mapBearingDeg, onRecenter }: MapControlsProps) {
   const { t } = useTranslation();
   const [isCourseUp, setIsCourseUp] = useSetting('isCourseUp');
-  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
 
   function toggleOrientation() {
     setIsCourseUp(!isCourseUp);
@@ -31,23 +31,13 @@ export function MapControls({ trackId, isCentered, mapBearingDeg, onRecenter }: 
         label={t('map.recenter')}
         onPress={onRecenter}
       />
+      <MapStyleButton trackId={trackId} />
       <IconButton
         variant="map"
-        icon="layers-outline"
-        label={t('map.style')}
-        onPress={() => setIsStyleSheetOpen(true)}
-      />
-      <IconButton
-        variant="map"
-        icon={isCourseUp ? 'navigation' : 'navigation-outline'}
-        iconColor={isCourseUp ? 'onMapControlActive' : undefined}
-        iconRotationDeg={-mapBearingDeg}
+        icon={<CompassNeedle mapBearingDeg={mapBearingDeg} isActive={isCourseUp} />}
         label={t(isCourseUp ? 'map.switchToNorthUp' : 'map.switchToCourseUp')}
         onPress={toggleOrientation}
       />
-      {isStyleSheetOpen && (
-        <MapStyleSheet trackId={trackId} onClose={() => setIsStyleSheetOpen(false)} />
-      )}
     </>
   );
 }

@@ -7,9 +7,6 @@ import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { FollowView } from './FollowView';
 
-/** On a shorter screen the chart starts collapsed, to leave room for the map. */
-const MIN_HEIGHT_FOR_CHART = 620;
-
 export function MapScreen() {
   const { follow } = useStores();
   const [size, handleLayout] = useLayoutSize();
@@ -23,7 +20,7 @@ export function MapScreen() {
 
   return (
     <View onLayout={handleLayout} style={styles.screen}>
-      {size && <FollowView isTall={size.height >= MIN_HEIGHT_FOR_CHART} />}
+      {size && <FollowView screenHeight={size.height} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { FollowSession, TrackGuidance } from '@core/follow/followSession';
 import type { PositionProblem } from './locationProblems';
 
 export type FollowStatus =
-  'waiting' | 'noGps' | 'approaching' | 'offTrack' | 'nearTrack' | 'onTrack';
+  'waiting' | 'locationNeeded' | 'noGps' | 'approaching' | 'offTrack' | 'nearTrack' | 'onTrack';
 
 /** Says "on track" only while a current fix supports it. */
 export function getFollowStatus(
@@ -11,6 +11,7 @@ export function getFollowStatus(
   problem: PositionProblem | null,
 ): FollowStatus {
   if (problem === 'gpsWaiting') return 'waiting';
+  if (problem === 'locationNeeded') return 'locationNeeded';
   if (problem !== null && problem !== 'gpsWeak') return 'noGps';
   if (session.lastFix === null || session.followPhase === 'starting') return 'waiting';
   if (session.followPhase === 'approaching') return 'approaching';

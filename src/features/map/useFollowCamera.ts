@@ -21,8 +21,8 @@ interface FollowCameraOptions {
   profile: Profile;
   /** The distance to the track while the user is away from it. */
   targetDistanceM: number | null;
-  /** How much more of the map is covered at its top than at its bottom. */
-  coveredHeight: number;
+  /** How far below the middle of the map to show the position. */
+  offsetPx: number;
   /** Used while there is no position. */
   overviewCamera: MapCamera | null;
   /** Called when the map returns to the user. */
@@ -31,8 +31,9 @@ interface FollowCameraOptions {
 
 /** Keeps the map on the user, and hands it over to them until 10 s after their last touch. */
 export function useFollowCamera(options: FollowCameraOptions) {
-  const { position, bearingDeg, profile, targetDistanceM, overviewCamera, onRecenter } = options;
-  const offsetPx = Math.max(0, options.coveredHeight / 2);
+  const { position, bearingDeg, offsetPx, profile, targetDistanceM, overviewCamera, onRecenter } =
+    options;
+
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const [heldCamera, setHeldCamera] = useState<MapCamera | null>(null);
   // A new object moves the map back even when the position has not changed.

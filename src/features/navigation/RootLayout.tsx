@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -19,6 +19,7 @@ export function RootLayout() {
   const isDark = useIsDarkTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useOpenMapFromNotification();
+  useOpenMapOnResumedFollow();
 
   return (
     <ThemeProvider
@@ -39,6 +40,19 @@ export function RootLayout() {
       <ToastHost />
     </ThemeProvider>
   );
+}
+
+/** Someone who restarts the app on the trail needs the map, unless a file or link opened it. */
+function useOpenMapOnResumedFollow(): void {
+  const { follow, imports } = useStores();
+  useEffect(() => {
+    async function openMapIfFollowing() {
+      await follow.getState().resumeFollow();
+      const isBusyElsewhere = imports.getState().items.length > 0 || router.canGoBack();
+      if (follow.getState().trackId !== null && !isBusyElsewhere) openTab('/map');
+    }
+    void openMapIfFollowing();
+  }, [follow, imports]);
 }
 
 function useOpenMapFromNotification(): void {

@@ -29,7 +29,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     toasts.getState().clearToast();
-    const message = i18n.t(`toast.${toast.messageKey}`, { ...toast.values });
+    const message = i18n.t(`toast.${toast.messageKey}`);
     ToastMessage.show({
       type: toast.kind,
       text1: message,

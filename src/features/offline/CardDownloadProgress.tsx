@@ -12,11 +12,11 @@ import { useTrackRegions } from './useTrackRegions';
 /** An unfinished download as a library card shows it. */
 export function CardDownloadProgress({ trackId }: { trackId: string }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
+  const { formatProgress } = useFormatter();
   const { pending } = useTrackRegions(trackId);
   if (!pending || pending.state === 'complete') return null;
 
-  const percent = formatPercent(Math.floor(pending.progress * 100));
+  const percent = formatProgress(pending.progress);
   const label = t(`offline.cardState.${pending.state}`, { percent });
   if (pending.state === 'failed') {
     return <BadgeRow badges={[{ icon: 'alert-circle', tone: 'error', label }]} />;

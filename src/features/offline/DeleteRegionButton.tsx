@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { OfflineRegion } from '@core/offline/offlineRegion';
 import { useStores } from '@features/app/appContext';
-import { DeleteDialog } from '@ui/components/Dialog';
+import { ConfirmDialog } from '@ui/components/Dialog';
 import { IconButton } from '@ui/components/IconButton';
 import { spacing } from '@ui/tokens';
 
@@ -26,7 +26,8 @@ export function DeleteRegionButton({ region, name }: { region: OfflineRegion; na
         <IconButton icon="close" label={t('offline.cancel')} onPress={deleteRegion} />
       )}
       {isDialogOpen && (
-        <DeleteDialog
+        <ConfirmDialog
+          confirmLabel={t('common.delete')}
           title={t('offline.delete.title')}
           message={t('offline.delete.message', { name })}
           onConfirm={deleteRegion}

@@ -22,6 +22,8 @@ interface PlanProps {
   plan: DownloadPlan;
   boxPlan: DownloadPlan;
   freeByteCount: number;
+  /** Switches the track to the lighter profile. Absent when it has that one already. */
+  onUseCycling?: () => void;
 }
 
 interface DownloadPanelProps extends PlanProps {
@@ -90,7 +92,7 @@ export function DownloadPanel({
   );
 }
 
-function DownloadNotice({ plan, boxPlan, freeByteCount }: PlanProps) {
+function DownloadNotice({ plan, boxPlan, freeByteCount, onUseCycling }: PlanProps) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatter();
   const { hasAccessToken } = useServices().maps;
@@ -118,6 +120,11 @@ function DownloadNotice({ plan, boxPlan, freeByteCount }: PlanProps) {
         tone="error"
         title={t(`offline.refusal.${refusal}.title`)}
         message={t(`offline.refusal.${refusal}.message`, sizes)}
+        action={
+          refusal === 'tooLarge' && onUseCycling
+            ? { label: t('offline.useCycling'), onPress: onUseCycling }
+            : undefined
+        }
       />
     );
   }

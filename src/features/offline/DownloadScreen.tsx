@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   buildDownloadAreaLayers,
@@ -36,8 +37,8 @@ export function DownloadScreen() {
 function DownloadForm({ summary, track }: OpenTrackProps) {
   const { files } = useServices();
   const goBack = useGoBack();
-  const { offline } = useStores();
-  const [defaultStyleId] = useSetting('mapStyleId');
+  const { offline, library } = useStores();
+  const [defaultStyleId, setDefaultStyleId] = useSetting('mapStyleId');
   const [styleId, setStyleId] = useState(defaultStyleId);
   const [freeByteCount] = useState(() => files.getFreeByteCount());
   const [size, handleLayout] = useLayoutSize();
@@ -50,9 +51,11 @@ function DownloadForm({ summary, track }: OpenTrackProps) {
     return { boxPlan: box, plan: corridor.estimatedBytes < box.estimatedBytes ? corridor : box };
   }, [freeByteCount, styleId, summary.bounds, summary.profile, track]);
   const areaSource = useMemo(() => buildDownloadAreaSource(plan), [plan]);
-  const camera = useFittedCamera(plan.bounds, size, PANEL_OVERLAP);
+  const camera = useFittedCamera(plan.bounds, size, PANEL_OVERLAP, useSafeAreaInsets().top);
 
   function startDownload() {
+    // The user expects to see this style on the trail.
+    setDefaultStyleId(styleId);
     void offline.getState().startDownload(summary.id, plan);
     goBack();
   }
@@ -65,7 +68,7 @@ function DownloadForm({ summary, track }: OpenTrackProps) {
             track={track}
             camera={camera}
             styleId={styleId}
-            pointLevel="ends"
+            markerDetail="ends"
             bottomInset={PANEL_OVERLAP}
             overlay={{ sources: { [DOWNLOAD_AREA_SOURCE_ID]: areaSource }, layers: AREA_LAYERS }}
           />
@@ -79,6 +82,11 @@ function DownloadForm({ summary, track }: OpenTrackProps) {
         freeByteCount={freeByteCount}
         onStyleChange={setStyleId}
         onDownload={startDownload}
+        onUseCycling={
+          summary.profile === 'hiking'
+            ? () => library.getState().updateTrack(summary.id, { profile: 'cycling' })
+            : undefined
+        }
       />
     </View>
   );

@@ -6,14 +6,11 @@ import { useFormatter } from '@features/app/appContext';
 /** Returns a function that describes a region in one line: what it holds, or how far it has got. */
 export function useRegionText(): (region: OfflineRegion) => string {
   const { t } = useTranslation();
-  const { formatFileSize, formatDate, formatPercent } = useFormatter();
+  const { formatFileSize, formatDate, formatProgress } = useFormatter();
   return ({ state, styleId, sizeBytes, completedAt, progress }) => {
     const parts = [t(`mapStyle.${styleId}`)];
     if (state === 'complete') parts.push(formatFileSize(sizeBytes));
-    else
-      parts.push(
-        t(`offline.state.${state}`, { percent: formatPercent(Math.floor(progress * 100)) }),
-      );
+    else parts.push(t(`offline.state.${state}`, { percent: formatProgress(progress) }));
     if (state === 'complete' && completedAt)
       parts.push(t('offline.savedOn', { date: formatDate(completedAt) }));
     return parts.join(' · ');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinQuantity } from '@core/format/formatter';
 import { MAX_THRESHOLD_M, MIN_THRESHOLD_M } from '@core/settings/settings';
 import { useFormatter, useSetting } from '@features/app/appContext';
 import { Text } from '@ui/components/Text';
@@ -20,12 +21,19 @@ export function ThresholdSlider() {
   const { t } = useTranslation();
   const colors = useColors();
   const playHaptic = useSelectionHaptic();
-  // The short unit throughout: 500 m reads better as 1,640 ft than as 0.3 mi.
-  const { formatElevation: formatLength } = useFormatter();
+  const { scale, formatNumber } = useFormatter();
   const [thresholdM, setThresholdM] = useSetting('thresholdM');
   // The slider owns its position while it is dragged; feeding the setting back would fight it.
   const [draggedFromIndex, setDraggedFromIndex] = useState<number | null>(null);
   const stepIndex = THRESHOLD_STEPS_M.findIndex((stepM) => stepM >= thresholdM);
+
+  /** In steps of 5 of the short unit: 50 m is 165 ft, and 500 m reads better in feet than in miles. */
+  function formatLength(lengthM: number): string {
+    return joinQuantity({
+      value: formatNumber(Math.round(lengthM / scale.shortM / 5) * 5),
+      unit: scale.short,
+    });
+  }
 
   function selectStep(index: number) {
     const stepM = THRESHOLD_STEPS_M[Math.round(index)];

@@ -4,7 +4,7 @@ import { G, Path, Rect, Text, TSpan } from 'react-native-svg';
 
 import { buildElevationChart } from '@core/chart/elevationChart';
 import type { Quantity } from '@core/format/formatter';
-import { getTravelFigures } from '@core/format/travelFigures';
+import { getTravelFigures } from '@core/track/travelFigures';
 import { wrapTitle } from '@core/format/wrapTitle';
 import { useFormatter } from '@features/app/appContext';
 import type { OpenTrackProps } from '@features/common/TrackRoute';

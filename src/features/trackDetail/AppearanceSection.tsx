@@ -14,6 +14,8 @@ import { radii, spacing, TOUCH_TARGET_SIZE } from '@ui/tokens';
 import { getTrackTint } from '@ui/trackTint';
 
 const COLOR_NAMES = Object.keys(TRACK_COLORS) as TrackColorName[];
+/** On a narrow screen the picker wraps between these, and never leaves one colour alone. */
+const COLOR_GROUPS = [COLOR_NAMES.slice(0, 4), COLOR_NAMES.slice(4)];
 
 export function AppearanceSection({ summary }: { summary: TrackSummary }) {
   const { t } = useTranslation();
@@ -22,13 +24,17 @@ export function AppearanceSection({ summary }: { summary: TrackSummary }) {
     <Section title={t('detail.appearance')}>
       <View style={styles.content}>
         <View role="radiogroup" aria-label={t('detail.color')} style={styles.swatches}>
-          {COLOR_NAMES.map((colorName) => (
-            <ColorSwatch
-              key={colorName}
-              colorName={colorName}
-              isSelected={summary.color === TRACK_COLORS[colorName]}
-              onSelect={() => updateTrack(summary.id, { color: TRACK_COLORS[colorName] })}
-            />
+          {COLOR_GROUPS.map((colorNames) => (
+            <View key={colorNames[0]} style={styles.swatchGroup}>
+              {colorNames.map((colorName) => (
+                <ColorSwatch
+                  key={colorName}
+                  colorName={colorName}
+                  isSelected={summary.color === TRACK_COLORS[colorName]}
+                  onSelect={() => updateTrack(summary.id, { color: TRACK_COLORS[colorName] })}
+                />
+              ))}
+            </View>
           ))}
         </View>
         <SegmentedControl
@@ -77,6 +83,7 @@ function ColorSwatch({ colorName, isSelected, onSelect }: ColorSwatchProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, gap: spacing.md },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  swatchGroup: { flexDirection: 'row' },
   swatch: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { TrackSummary } from '@core/track/track';
-import { useStores } from '@features/app/appContext';
+import { useStores, useTrackSummary } from '@features/app/appContext';
 import { openTab } from '@features/navigation/routes';
 import { Button } from '@ui/components/Button';
+import { ConfirmDialog } from '@ui/components/Dialog';
 import { IconButton } from '@ui/components/IconButton';
 import { ScreenFooter } from '@ui/components/Screen';
 import { useSelectionHaptic } from '@ui/haptics';
@@ -12,7 +15,11 @@ import { MAIN_BUTTON_HEIGHT, spacing } from '@ui/tokens';
 
 export function DetailFooter({ summary }: { summary: TrackSummary }) {
   const { t } = useTranslation();
-  const { follow, library } = useStores();
+  const { follow, library, position } = useStores();
+  const followedTrack = useTrackSummary(useStore(follow, (state) => state.trackId));
+  const hasArrived = useStore(position, (state) => state.session?.followPhase === 'arrived');
+  const isReplacingFollow = followedTrack && followedTrack.id !== summary.id && !hasArrived;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const playHaptic = useSelectionHaptic();
 
   function followTrack() {
@@ -31,7 +38,7 @@ export function DetailFooter({ summary }: { summary: TrackSummary }) {
         <Button
           icon="navigation"
           label={t('detail.follow')}
-          onPress={followTrack}
+          onPress={isReplacingFollow ? () => setIsDialogOpen(true) : followTrack}
           style={styles.followButton}
         />
         <IconButton
@@ -42,6 +49,15 @@ export function DetailFooter({ summary }: { summary: TrackSummary }) {
           onPress={reverseTrack}
         />
       </View>
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t('follow.switchDialog.title')}
+          message={t('follow.switchDialog.message', { name: followedTrack?.name })}
+          confirmLabel={t('pickTrack.follow')}
+          onConfirm={followTrack}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
     </ScreenFooter>
   );
 }

@@ -11,6 +11,8 @@ import { Text } from '@ui/components/Text';
 
 import type { ItineraryEntry } from './itinerary';
 
+const MAX_ON_TRACK_DEVIATION_M = 50;
+
 export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: ItineraryEntry }) {
   const { t } = useTranslation();
   const {
@@ -33,7 +35,9 @@ export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: It
   );
 
   if (entry.kind === 'climb') {
-    const { startM, endM, gainM, averageGradePercent } = entry.climb;
+    const { startM, endM, averageGradePercent } = entry.climb;
+    // The interval's gain is a share of the track's total, so the two always agree.
+    const { gainM } = getTrackInterval(track, startM, endM);
     const figures = t('itinerary.climbFigures', {
       distance: formatDistance(endM - startM),
       grade: formatPercent(averageGradePercent),
@@ -51,11 +55,14 @@ export function ItineraryRow({ track, entry }: { track: PreparedTrack; entry: It
 
   const category = getWaypointCategory(entry.waypoint);
   const eleM = entry.waypoint.eleM ?? getTrackPosition(track, entry.distanceM).eleM;
+  const details = eleM === null ? [time] : [formatElevation(eleM), time];
+  if (entry.deviationM > MAX_ON_TRACK_DEVIATION_M)
+    details.push(t('map.fromTrack', { distance: formatDistance(entry.deviationM) }));
   return (
     <ListRow
       leading={<IconTile icon={POI_ICONS[category]} />}
       title={entry.waypoint.name || t(`poi.${category}`)}
-      subtitle={eleM === null ? time : `${formatElevation(eleM)} · ${time}`}
+      subtitle={details.join(' · ')}
       trailing={trailing}
     />
   );

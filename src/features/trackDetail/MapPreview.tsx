@@ -27,7 +27,7 @@ export function MapPreview({ summary, track, height, cursorM }: MapPreviewProps)
         <TrackMap
           track={track}
           camera={camera}
-          pointLevel="waypoints"
+          markerDetail="waypoints"
           bottomInset={PANEL_OVERLAP}
           markers={markers}
         >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getTravelFigures } from '@core/format/travelFigures';
+import { getTravelFigures } from '@core/track/travelFigures';
 import { useFormatter } from '@features/app/appContext';
 import { ElevationChart } from '@features/common/chart/ElevationChart';
 import type { OpenTrackProps } from '@features/common/TrackRoute';

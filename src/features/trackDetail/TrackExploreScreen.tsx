@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getTravelFigures } from '@core/format/travelFigures';
+import { getTravelFigures } from '@core/track/travelFigures';
 import { isInsideBounds } from '@core/geo/coordinates';
 import type { PointOfInterest } from '@core/map/pointOfInterest';
 import { getTrackPosition } from '@core/track/trackQueries';
 import { BottomPanel, PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { ElevationChart } from '@features/common/chart/ElevationChart';
-import { MapStyleSheet } from '@features/common/map/MapStyleSheet';
+import { MapStyleButton } from '@features/common/map/MapStyleButton';
 import { MapTopBar } from '@features/common/map/MapTopBar';
 import { PointBanner } from '@features/common/map/PointBanner';
 import { TrackMap } from '@features/common/map/TrackMap';
@@ -39,7 +39,7 @@ function TrackExplorer({ summary, track }: OpenTrackProps) {
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [cursorM, setCursorM] = useState<number | null>(null);
   const [selectedPoint, setSelectedPoint] = useState<PointOfInterest | null>(null);
-  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
+
   const markers = useCursorMarkers(cursorM === null ? null : getTrackPosition(track, cursorM));
   const camera = movedCamera ?? fittedCamera;
 
@@ -61,7 +61,7 @@ function TrackExplorer({ summary, track }: OpenTrackProps) {
           <TrackMap
             track={track}
             camera={camera}
-            pointLevel="all"
+            markerDetail="all"
             bottomInset={PANEL_OVERLAP}
             isInteractive
             markers={markers}
@@ -88,12 +88,7 @@ function TrackExplorer({ summary, track }: OpenTrackProps) {
               label={t('follow.wholeTrack')}
               onPress={showWholeTrack}
             />
-            <IconButton
-              variant="map"
-              icon="layers-outline"
-              label={t('map.style')}
-              onPress={() => setIsStyleSheetOpen(true)}
-            />
+            <MapStyleButton trackId={summary.id} />
           </>
         }
       >
@@ -109,9 +104,6 @@ function TrackExplorer({ summary, track }: OpenTrackProps) {
           />
         )}
       </MapTopBar>
-      {isStyleSheetOpen && (
-        <MapStyleSheet trackId={summary.id} onClose={() => setIsStyleSheetOpen(false)} />
-      )}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import type { Climb, PreparedTrack } from '@core/track/preparedTrack';
 import type { Waypoint } from '@core/track/track';
 
 export type ItineraryEntry = { distanceM: number } & (
-  { kind: 'climb'; climb: Climb; climbNumber: number } | { kind: 'waypoint'; waypoint: Waypoint }
+  | { kind: 'climb'; climb: Climb; climbNumber: number }
+  | { kind: 'waypoint'; waypoint: Waypoint; deviationM: number }
 );
 
 /** Returns the climbs and waypoint passes in the order in which the user meets them. */

@@ -85,8 +85,8 @@ export function createLibraryStore(
     const nowMs = Date.now();
     let color = tracks[tracks.length - 1]?.color;
     return drafts.map(({ name, sourceFormat, statistics }, index) => {
-      // Distinct times keep the order of a trek's stages after a restart.
-      const createdAt = new Date(nowMs + index).toISOString();
+      // The first stage of a trek counts as the newest, so the library lists them in the file's order.
+      const createdAt = new Date(nowMs + drafts.length - 1 - index).toISOString();
       color = getNextTrackColor(color);
       return {
         ...statistics,
@@ -110,7 +110,7 @@ export function createLibraryStore(
       summaries.map((summary, index) => ({ summary, content: drafts[index]!.content })),
       checkpoint,
     );
-    store.setState(({ tracks }) => ({ tracks: [...tracks, ...summaries] }));
+    store.setState(({ tracks }) => ({ tracks: [...tracks, ...[...summaries].reverse()] }));
     return summaries;
   }
 

@@ -41,14 +41,22 @@ export function Dialog({ title, onClose, children }: DialogProps) {
   );
 }
 
-interface DeleteDialogProps {
+interface ConfirmDialogProps {
   title: string;
   message: string;
+  confirmLabel: string;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function DeleteDialog({ title, message, onConfirm, onClose }: DeleteDialogProps) {
+/** Asks before an action that loses something. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps) {
   const { t } = useTranslation();
   function confirmAndClose() {
     onClose();
@@ -61,7 +69,7 @@ export function DeleteDialog({ title, message, onConfirm, onClose }: DeleteDialo
         buttons={[
           { label: t('common.cancel'), variant: 'secondary', isCompact: true, onPress: onClose },
           {
-            label: t('common.delete'),
+            label: confirmLabel,
             variant: 'destructive',
             isCompact: true,
             onPress: confirmAndClose,

@@ -11,12 +11,19 @@ import { COMPACT_FONT_SCALE, Text } from './Text';
 const DIGIT_WIDTH_EM = 0.66;
 const UNIT_CHARACTER_WIDTH = 10;
 
-interface FigureRowProps {
-  figures: { label: string; quantity: Quantity }[];
-  variant?: 'figure' | 'largeFigure';
+interface Figure {
+  label: string;
+  quantity: Quantity;
 }
 
-/** Figures side by side, each above its label. */
+type FigureVariant = 'figure' | 'largeFigure';
+
+interface FigureRowProps {
+  figures: Figure[];
+  variant?: FigureVariant;
+}
+
+/** Figures side by side, each above its label. Four become two rows when they do not fit. */
 export function FigureRow({ figures, variant = 'figure' }: FigureRowProps) {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
@@ -24,43 +31,59 @@ export function FigureRow({ figures, variant = 'figure' }: FigureRowProps) {
     textVariants[variant].fontSize,
     getFittingFontSize(figures, size?.width ?? Infinity),
   );
+  const groups = figures.length === 4 ? [figures.slice(0, 2), figures.slice(2)] : [figures];
   return (
     <View onLayout={handleLayout} style={styles.row}>
-      {figures.map(({ label, quantity }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}, ${joinQuantity(quantity)}`}
-          style={[styles.figure, index > 0 && styles.dividedFigure]}
-        >
-          <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1} style={{ fontSize }}>
-            {quantity.value}
-            <Text
-              variant={variant === 'figure' ? 'captionStrong' : 'secondaryStrong'}
-              color="textSecondary"
-              maxFontSizeMultiplier={1}
-              style={styles.unit}
-            >
-              {quantity.unit && ` ${quantity.unit}`}
-            </Text>
-          </Text>
-          <Text
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.label}
-          >
-            {label}
-          </Text>
+      {groups.map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.group}>
+          {group.map((figure) => (
+            <FigureCell key={figure.label} {...figure} variant={variant} fontSize={fontSize} />
+          ))}
         </View>
       ))}
     </View>
   );
 }
 
+function FigureCell({
+  label,
+  quantity,
+  variant,
+  fontSize,
+}: Figure & { variant: FigureVariant; fontSize: number }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${joinQuantity(quantity)}`}
+      style={styles.figure}
+    >
+      <Text variant={variant} numberOfLines={1} maxFontSizeMultiplier={1} style={{ fontSize }}>
+        {quantity.value}
+        <Text
+          variant={variant === 'figure' ? 'captionStrong' : 'secondaryStrong'}
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={styles.unit}
+        >
+          {quantity.unit && ` ${quantity.unit}`}
+        </Text>
+      </Text>
+      <Text
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 /** Returns the largest size for the values at which the row fits, so that they all shrink alike. */
-function getFittingFontSize(figures: FigureRowProps['figures'], width: number): number {
+function getFittingFontSize(figures: Figure[], width: number): number {
   const values = figures.map(({ quantity }) => quantity.value).join('');
   const units = figures.map(({ quantity }) => quantity.unit).join('');
   const separatorCount = values.replace(/\d/g, '').length;
@@ -70,9 +93,17 @@ function getFittingFontSize(figures: FigureRowProps['figures'], width: number): 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row' },
-  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
-  dividedFigure: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, overflow: 'hidden' },
+  // The margin moves the first divider of each line out of the row.
+  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', marginLeft: -1 },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
   // A nested line height would replace the figure's on Android.
   unit: { lineHeight: undefined },
   label: { textAlign: 'center' },

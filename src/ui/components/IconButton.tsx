@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
@@ -15,12 +16,12 @@ const VARIANTS = {
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
 interface IconButtonProps {
-  icon: IconName;
+  icon: IconName | ReactElement;
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   iconColor?: ColorName;
-  iconRotationDeg?: number;
+
   size?: number;
 }
 
@@ -42,7 +43,7 @@ export function IconButton(props: IconButtonProps) {
         style={styles.circle}
         contentStyle={[styles.content, { width: size, height: size }]}
       >
-        <Icon name={icon} color={iconColor ?? foreground} rotationDeg={props.iconRotationDeg} />
+        {typeof icon === 'string' ? <Icon name={icon} color={iconColor ?? foreground} /> : icon}
       </Touchable>
     </View>
   );

@@ -38,7 +38,13 @@ export const TrackThumbnail = memo(function TrackThumbnail(props: TrackThumbnail
   return (
     <View
       aria-hidden
-      style={{ borderRadius: radii.md, overflow: 'hidden', backgroundColor: colors.surfaceVariant }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radii.md,
+        overflow: 'hidden',
+        backgroundColor: colors.surfaceVariant,
+      }}
     >
       <Svg
         width={size}

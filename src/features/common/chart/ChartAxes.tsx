@@ -26,14 +26,11 @@ export const ChartAxes = memo(function ChartAxes({ model }: { model: ElevationCh
     <>
       {getAxisTicks(model.elevationScale, scale.shortM, 3).map(({ value, position }) => (
         <View key={value} style={[styles.elevationTick, { top: position - 8 }]}>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            allowFontScaling={false}
-            style={styles.elevationLabel}
-          >
-            {formatNumber(value)}
-          </Text>
+          <View style={styles.elevationLabel}>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+              {formatNumber(value)}
+            </Text>
+          </View>
           <View style={styles.gridLine} />
         </View>
       ))}
@@ -42,15 +39,14 @@ export const ChartAxes = memo(function ChartAxes({ model }: { model: ElevationCh
         const left = position - DISTANCE_LABEL_WIDTH / 2;
         const isAtEdge = position > width - DISTANCE_LABEL_WIDTH / 4;
         return (
-          <Text
+          <View
             key={value}
-            variant="caption"
-            color="textSecondary"
-            allowFontScaling={false}
-            style={[styles.distanceLabel, isAtEdge ? styles.lastDistanceLabel : { left }]}
+            style={[styles.distanceTick, isAtEdge ? styles.lastDistanceTick : { left }]}
           >
-            {index === distanceTicks.length - 1 ? joinQuantity({ value: label, unit }) : label}
-          </Text>
+            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+              {index === distanceTicks.length - 1 ? joinQuantity({ value: label, unit }) : label}
+            </Text>
+          </View>
         );
       })}
     </>
@@ -65,13 +61,13 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  elevationLabel: { width: AXIS_WIDTH, paddingRight: 5, textAlign: 'right' },
+  elevationLabel: { width: AXIS_WIDTH, paddingRight: 7, alignItems: 'flex-end' },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.outline, opacity: 0.22 },
-  distanceLabel: {
+  distanceTick: {
     position: 'absolute',
     bottom: -AXIS_HEIGHT + 2,
     width: DISTANCE_LABEL_WIDTH,
-    textAlign: 'center',
+    alignItems: 'center',
   },
-  lastDistanceLabel: { right: 0, textAlign: 'right' },
+  lastDistanceTick: { right: 0, alignItems: 'flex-end' },
 }));

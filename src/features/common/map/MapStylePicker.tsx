@@ -47,7 +47,7 @@ export function MapStylePicker({ value, onChange, savedStyleId }: MapStylePicker
             <StyleThumbnail styleId={styleId} />
             {styleId === savedStyleId && (
               <View style={styles.savedMark}>
-                <Icon name="check-circle" size={18} color="success" />
+                <Icon name="download-circle" size={18} color="success" />
               </View>
             )}
           </View>

@@ -27,11 +27,13 @@ export function MapTopBar({ alert, controls, children, onHeightChange }: MapTopB
     <View style={[styles.bar, { top }]}>
       <View onLayout={({ nativeEvent }) => setAlertHeight(nativeEvent.layout.height)}>{alert}</View>
       <View style={styles.columns}>
-        <View
-          onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
-          style={[styles.column, styles.mainColumn]}
-        >
-          {children}
+        <View style={styles.mainColumn}>
+          <View
+            onLayout={({ nativeEvent }) => setBannersHeight(nativeEvent.layout.height)}
+            style={styles.column}
+          >
+            {children}
+          </View>
         </View>
         <View style={styles.column}>{controls}</View>
       </View>
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { gap: spacing.sm, pointerEvents: 'box-none' },
-  mainColumn: { flex: 1 },
+  mainColumn: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -18,7 +18,7 @@ import { fixedColors } from '@ui/tokens';
 import arrowImage from '../../../../assets/images/direction-arrow.png';
 import { MapFooter } from './MapFooter';
 import { useMapStyle } from './useMapStyle';
-import { useTrackMarkers, type PointLevel } from './useTrackMarkers';
+import { useTrackMarkers, type MarkerDetail } from './useTrackMarkers';
 import { useTrackOverlay, type MapOverlay } from './useTrackOverlay';
 
 const IMAGES = { [ARROW_IMAGE_ID]: arrowImage };
@@ -26,7 +26,7 @@ const IMAGES = { [ARROW_IMAGE_ID]: arrowImage };
 interface TrackMapProps {
   track: PreparedTrack | null;
   camera: MapCamera;
-  pointLevel: PointLevel;
+  markerDetail: MarkerDetail;
   areCaptionsHidden?: boolean;
   /** Height of whatever covers the bottom of the map. */
   bottomInset: number;
@@ -47,7 +47,7 @@ interface TrackMapProps {
 
 /** The base map with a track, its points, the attribution and any notice about the map itself. */
 export function TrackMap(props: TrackMapProps) {
-  const { track, camera, pointLevel, overlay, onPointSelect, isInteractive = false } = props;
+  const { track, camera, markerDetail, overlay, onPointSelect, isInteractive = false } = props;
   const { MapView } = useServices();
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
@@ -63,11 +63,11 @@ export function TrackMap(props: TrackMapProps) {
   const isDarkMap = isDarkTheme || isDarkStyle;
   const isDimmed = isDarkTheme && style.styleId !== null && !isDarkStyle;
   const dimLayer = useMemo(() => buildDimLayer(fixedColors.night, isDimmed), [isDimmed]);
-  const queryLayers = pointLevel === 'all' && style.styleId !== null ? TILE_POINT_LAYERS : [];
+  const queryLayers = markerDetail === 'all' && style.styleId !== null ? TILE_POINT_LAYERS : [];
   const trackOverlay = useTrackOverlay(track, color, props.progressM ?? 0, isDarkMap);
   const trackMarkers = useTrackMarkers({
     track,
-    level: pointLevel,
+    markerDetail,
     areCaptionsHidden: props.areCaptionsHidden,
     viewport,
     tileFeatures,

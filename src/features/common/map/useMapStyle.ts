@@ -24,9 +24,9 @@ export function useMapStyle(preferredStyleId: MapStyleId, center: LatLon) {
   );
   const [loadedStyleId, setLoadedStyleId] = useState<MapStyleId | null>(null);
   // Failures hold only for the conditions in which they happened.
-  const conditions = `${isOnline} ${preferredStyleId} ${savedStyleId}`;
-  const [failures, setFailures] = useState({ conditions, styleIds: [] as MapStyleId[] });
-  if (failures.conditions !== conditions) setFailures({ conditions, styleIds: [] });
+  const conditionsKey = `${isOnline} ${preferredStyleId} ${savedStyleId}`;
+  const [failures, setFailures] = useState({ conditionsKey, styleIds: [] as MapStyleId[] });
+  if (failures.conditionsKey !== conditionsKey) setFailures({ conditionsKey, styleIds: [] });
 
   const candidates = isOnline ? [preferredStyleId, savedStyleId] : [savedStyleId, preferredStyleId];
   const usableStyleId = candidates.find((id) => id !== null && !failures.styleIds.includes(id));
@@ -67,8 +67,8 @@ export function useMapStyle(preferredStyleId: MapStyleId, center: LatLon) {
     handleStyleError: () => {
       // Once a style has loaded, an error concerns one tile or glyph and not the whole map.
       if (styleId === null || styleId === loadedStyleId) return;
-      setFailures({ conditions, styleIds: [...failures.styleIds, styleId] });
+      setFailures({ conditionsKey, styleIds: [...failures.styleIds, styleId] });
     },
-    retryStyle: () => setFailures({ conditions, styleIds: [] }),
+    retryStyle: () => setFailures({ conditionsKey, styleIds: [] }),
   };
 }

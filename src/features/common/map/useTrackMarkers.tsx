@@ -2,13 +2,13 @@ import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDistanceM, type LatLon } from '@core/geo/coordinates';
 import { getPixelOffset } from '@core/map/camera';
 import type { PointOfInterest } from '@core/map/pointOfInterest';
 import { readTilePoints } from '@core/map/tilePoints';
+import { getTrackEnds } from '@core/map/trackEnds';
 import { selectVisiblePoints, toPointOfInterest } from '@core/map/visiblePoints';
 import type { PreparedTrack } from '@core/track/preparedTrack';
-import { getTrackPosition } from '@core/track/trackQueries';
+
 import { useServices, useSetting } from '@features/app/appContext';
 import type { MapMarker, MapViewport } from '@services/mapView';
 
@@ -18,14 +18,12 @@ import { estimateCaptionWidth, MarkerCaption, PointMarker } from './markerViews'
 /** With more waypoints in view, their names would cover the map. */
 const MAX_CAPTION_COUNT = 4;
 const MIN_MAP_POINT_ZOOM = 12;
-/** Ends that are nearer to each other than this share one marker. */
-const SHARED_END_DISTANCE_M = 100;
 
-export type PointLevel = 'ends' | 'waypoints' | 'all';
+export type MarkerDetail = 'ends' | 'waypoints' | 'all';
 
 interface TrackMarkerOptions {
   track: PreparedTrack | null;
-  level: PointLevel;
+  markerDetail: MarkerDetail;
   areCaptionsHidden?: boolean;
   viewport: MapViewport | null;
   tileFeatures: Feature[];
@@ -34,28 +32,34 @@ interface TrackMarkerOptions {
 
 /** Returns markers for the track's ends and waypoints and for the points of interest in view. */
 export function useTrackMarkers(options: TrackMarkerOptions): MapMarker[] {
-  const { track, level, viewport, tileFeatures, onPointPress } = options;
+  const { track, markerDetail, viewport, tileFeatures, onPointPress } = options;
   const { t } = useTranslation();
   const { pointsOfInterest } = useServices();
   const [language] = useSetting('language');
-  const ends = useMemo(() => (track ? getTrackEnds(track) : []), [track]);
+
   const waypoints = useMemo(() => track?.waypoints.map(toPointOfInterest) ?? [], [track]);
+  const ends = useMemo(() => (track ? getTrackEnds(track, waypoints) : []), [track, waypoints]);
 
   const visiblePoints = useMemo(() => {
-    if (!viewport || level === 'ends') return [];
+    if (!viewport || markerDetail === 'ends') return [];
     const mapPoints =
-      level === 'all' && viewport.zoom >= MIN_MAP_POINT_ZOOM
+      markerDetail === 'all' && viewport.zoom >= MIN_MAP_POINT_ZOOM
         ? [
             ...readTilePoints(tileFeatures, language),
             ...pointsOfInterest.listPointsOfInterest(viewport.bounds),
           ]
         : [];
     return selectVisiblePoints([...waypoints, ...mapPoints], viewport, ends);
-  }, [ends, language, level, pointsOfInterest, tileFeatures, viewport, waypoints]);
+  }, [ends, language, markerDetail, pointsOfInterest, tileFeatures, viewport, waypoints]);
 
   const visibleWaypoints = visiblePoints.filter((point) => waypoints.includes(point));
   const hasCaptions = !options.areCaptionsHidden && visibleWaypoints.length <= MAX_CAPTION_COUNT;
-  const captionedPoints = hasCaptions ? visibleWaypoints : [];
+  const endWaypoints = ends.flatMap(({ waypoint, lat, lon }) =>
+    waypoint && markerDetail !== 'ends' && !visibleWaypoints.includes(waypoint)
+      ? { ...waypoint, lat, lon }
+      : [],
+  );
+  const captionedPoints = hasCaptions ? [...visibleWaypoints, ...endWaypoints] : [];
 
   return [
     ...captionedPoints
@@ -77,27 +81,18 @@ export function useTrackMarkers(options: TrackMarkerOptions): MapMarker[] {
         />
       ),
     })),
-    ...ends.map((end) => ({
-      id: end.kind,
-      position: end,
+    ...ends.map(({ kind, waypoint, ...position }) => ({
+      id: kind,
+      position,
+      onPress: onPointPress && waypoint && (() => onPointPress(waypoint)),
       content: (
         <PointMarker
-          icon={end.kind === 'start' ? 'play' : 'flag-checkered'}
-          label={t(`map.marker.${end.kind}`)}
+          icon={kind === 'start' ? 'play' : 'flag-checkered'}
+          label={t(`map.marker.${kind}`)}
           isProminent
         />
       ),
     })),
-  ];
-}
-
-function getTrackEnds(track: PreparedTrack): (LatLon & { kind: 'start' | 'finish' | 'both' })[] {
-  const start = getTrackPosition(track, 0);
-  const finish = getTrackPosition(track, track.distanceM);
-  if (getDistanceM(start, finish) <= SHARED_END_DISTANCE_M) return [{ ...start, kind: 'both' }];
-  return [
-    { ...finish, kind: 'finish' },
-    { ...start, kind: 'start' },
   ];
 }
 
