@@ -22,9 +22,10 @@ async function previewContents(...contents: (string | Uint8Array)[]) {
       stores.imports.getState().savePreview(stores.getItemId(index), { kind: 'default', name }),
     saveParts: (partIndices: number[]) =>
       stores.imports.getState().savePreview(stores.getItemId(), { kind: 'parts', partIndices }),
+    /** In the library's order on screen, which is newest first. */
     async loadWaypointNames() {
       const { tracks, openTrack } = stores.library.getState();
-      const preparedTracks = await Promise.all(tracks.map(openTrack));
+      const preparedTracks = await Promise.all([...tracks].reverse().map(openTrack));
       return preparedTracks.map(({ waypoints }) => waypoints.map(({ name }) => name));
     },
   };
@@ -61,6 +62,15 @@ test('reports a duplicate that was saved after the preview appeared', async () =
   const { saveDefault, getStages } = await previewContents(COURSE, COURSE);
   await Promise.all([saveDefault('First', 0), saveDefault('Second', 1)]);
   expect(getStages()).toMatchObject([{ status: 'saved' }, { status: 'duplicate' }]);
+});
+
+test('saves a duplicate that the preview showed', async () => {
+  const { services, saveDefault, waitForStage, getTrackNames } = await previewContents(COURSE);
+  await saveDefault('First');
+  services.files.deliverIncomingFiles([{ name: null, content: COURSE }]);
+  await waitForStage(({ status }) => status === 'preview');
+  await saveDefault('Copy', 1);
+  expect(getTrackNames()).toEqual(['First', 'Copy']);
 });
 
 test('previews a picked file that holds several tracks', async () => {

@@ -1,4 +1,5 @@
 import { TRACK_COLORS } from '@core/track/trackColors';
+import { sortTracks } from '@core/track/trackList';
 import { getTrackInterval } from '@core/track/trackQueries';
 import {
   createLibraryHarness,
@@ -13,6 +14,14 @@ describe('adding', () => {
     expect((await restartLibrary(harness)).getLibrary().tracks).toEqual(
       harness.getLibrary().tracks,
     );
+  });
+
+  test("the stages of a trek sort newest first in the file's order", async () => {
+    const harness = await startLibrary();
+    await harness.addDrafts(await createNamedDraft('Day 1'), await createNamedDraft('Day 2'));
+    const { tracks } = (await restartLibrary(harness)).getLibrary();
+    const names = sortTracks(tracks, 'newest', 'en').map(({ name }) => name);
+    expect(names).toEqual(['Day 1', 'Day 2']);
   });
 
   test('concurrent imports take consecutive colours', async () => {

@@ -25,7 +25,10 @@ interface LibraryState {
   unreadableTracks: UnreadableTrack[];
   /** Reads the summaries and no points. Never rejects; call it again to retry after a failure. */
   loadLibrary(): Promise<void>;
-  /** Saves every draft or none. Rejects when a write fails or `checkpoint` cancels. */
+  /**
+   * Saves every draft or none, and returns their summaries in the order of `drafts`. Rejects when
+   * a write fails or `checkpoint` cancels.
+   */
   addTracks(
     drafts: TrackDraft[],
     sourceType: SourceType,
@@ -85,8 +88,8 @@ export function createLibraryStore(
     const nowMs = Date.now();
     let color = tracks[tracks.length - 1]?.color;
     return drafts.map(({ name, sourceFormat, statistics }, index) => {
-      // The first stage of a trek counts as the newest, so the library lists them in the file's order.
-      const createdAt = new Date(nowMs + drafts.length - 1 - index).toISOString();
+      // Distinct times keep the order after a restart.
+      const createdAt = new Date(nowMs + index).toISOString();
       color = getNextTrackColor(color);
       return {
         ...statistics,
@@ -105,13 +108,15 @@ export function createLibraryStore(
 
   async function saveTracks(drafts: TrackDraft[], sourceType: SourceType, checkpoint: Checkpoint) {
     await settings.getState().loadSettings();
-    const summaries = createSummaries(drafts, sourceType);
+    // The first stage of a trek is saved as the newest, so that the library shows the file's order.
+    const oldestFirst = [...drafts].reverse();
+    const summaries = createSummaries(oldestFirst, sourceType);
     await repository.addTracks(
-      summaries.map((summary, index) => ({ summary, content: drafts[index]!.content })),
+      summaries.map((summary, index) => ({ summary, content: oldestFirst[index]!.content })),
       checkpoint,
     );
-    store.setState(({ tracks }) => ({ tracks: [...tracks, ...[...summaries].reverse()] }));
-    return summaries;
+    store.setState(({ tracks }) => ({ tracks: [...tracks, ...summaries] }));
+    return [...summaries].reverse();
   }
 
   async function loadTrackSummary(trackId: string) {
