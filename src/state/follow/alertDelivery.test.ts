@@ -1,4 +1,4 @@
-import { advanceTime, createFollowingHarness } from '@test/followHarness';
+import { advanceTime, createFix, createFollowingHarness } from '@test/followHarness';
 import { createPoint } from '@test/syntheticTracks';
 
 describe.each([
@@ -71,6 +71,24 @@ test('a background alert falls back to the direct signals when its notification 
   await app.leaveTrack();
   warn.mockRestore();
   expect(app.alerts).toMatchObject({ vibrationCount: 1, beepCount: 1 });
+});
+
+test('becoming active dismisses a notification that is still being posted', async () => {
+  const app = await createFollowingHarness();
+  const { showNotification } = app.alerts;
+  jest.spyOn(app.alerts, 'showNotification').mockImplementation(async (notification) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    await showNotification(notification);
+  });
+  await app.setAppActive(false);
+  await app.moveTo(80, 100);
+  await advanceTime(5000);
+  void app.location.emitFix(createFix(80, 100));
+  await advanceTime(500);
+  await app.setAppActive(true);
+  await advanceTime(500);
+  expect(app.alerts.notificationHistory).toHaveLength(1);
+  expect(app.alerts.shownNotifications).toEqual([]);
 });
 
 test('the notification points to the next segment from inside a gap', async () => {

@@ -84,6 +84,11 @@ describe('a batch in the background', () => {
     expect(await emitBatch(entries)).toMatchObject([{ title: 'Off track · 95\u00A0m' }]);
   });
 
+  test('that continues after the alerting fix raises the alert', async () => {
+    const entries: [number, number][] = [10, 5, 0].map((ageS) => [ageS, 80]);
+    expect(await emitBatch(entries)).toHaveLength(1);
+  });
+
   test('that ends back on the track raises no alert', async () => {
     const entries: [number, number][] = [80, 80, 0].map((eastM, index) => [10 - index * 5, eastM]);
     expect(await emitBatch(entries)).toEqual([]);

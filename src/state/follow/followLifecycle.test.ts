@@ -169,6 +169,15 @@ describe('a restart', () => {
     expect(app.keyValueStore.getEntries()).not.toHaveProperty('follow');
   });
 
+  test('with failing reads waits for a retry while the app is on screen', async () => {
+    const app = await createFollowingHarness();
+    app.keyValueStore.setReadsFailing(true);
+    await app.restartApp();
+    app.keyValueStore.setReadsFailing(false);
+    await app.moveTo(0, 100);
+    expect(app.getFollow().status).toBe('failed');
+  });
+
   test('with failing reads keeps the task, and resumes when the app next becomes active', async () => {
     const app = await createFollowingHarness();
     app.keyValueStore.setReadsFailing(true);

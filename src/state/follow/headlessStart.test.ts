@@ -91,6 +91,14 @@ test('the running task is not started again', async () => {
   expect(startBackgroundTask).not.toHaveBeenCalled();
 });
 
+test('coming on screen restores a task that the system has ended since', async () => {
+  const app = await createFollowingHarness();
+  await moveHeadless(app, 0);
+  app.location.backgroundTask = null;
+  await app.setAppActive(true);
+  expect(app.location.backgroundTask).not.toBeNull();
+});
+
 test('the task stops when no follow is stored', async () => {
   const app = await createFollowingHarness();
   await app.keyValueStore.removeItems(['follow']);

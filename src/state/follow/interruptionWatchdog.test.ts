@@ -28,6 +28,13 @@ test('fixes postpone it once a minute', async () => {
   expect(getShownIds(app)).toEqual([]);
 });
 
+test('a fix postpones it after the clock is set back', async () => {
+  const app = await createBackgroundHarness();
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await app.moveTo(0, 100);
+  expect(app.alerts.scheduledNotifications).toMatchObject([{ dueAtMs: Date.now() + TIMEOUT_MS }]);
+});
+
 test('a fix in a headless start postpones it', async () => {
   const app = await createBackgroundHarness();
   app.startHeadless();

@@ -27,6 +27,14 @@ describe('from the device', () => {
     expect(getStages()).toMatchObject([{ status: 'saved', isTruncated: true }]);
   });
 
+  test("discards the system's copy of a file", async () => {
+    const { services, imports } = createImportHarness();
+    const file = { ...services.files.getSampleFile(), discard: jest.fn() };
+    jest.spyOn(services.files, 'pickFiles').mockResolvedValue([file]);
+    await imports.getState().importFromDevice();
+    expect(file.discard).toHaveBeenCalledTimes(1);
+  });
+
   test('shows a toast when the picker fails', async () => {
     const { services, imports, toasts } = createImportHarness();
     services.files.queuePickedFiles(new Error('No picker'));

@@ -59,6 +59,12 @@ describe('the queue', () => {
     expect(app.keyValueStore.writes).toHaveLength(writeCount);
   });
 
+  test('does not list the packs again for a new download', async () => {
+    const listPacks = jest.spyOn(app.maps, 'listPacks');
+    await app.startDownload(trackId);
+    expect(listPacks).not.toHaveBeenCalled();
+  });
+
   test('queues one region for a double tap', async () => {
     await Promise.all([app.startDownload(trackId), app.startDownload(trackId)]);
     expect(app.getStates()).toEqual(['downloading']);
