@@ -174,6 +174,18 @@ describe('waypoint passes', () => {
     ]);
   });
 
+  test('a switchback above a hut is not a pass', async () => {
+    const switchbacks = [
+      createPoint(0, 0),
+      createPoint(1000, 0),
+      createPoint(1000, 100),
+      createPoint(0, 100),
+    ];
+    const waypoints = [{ ...createPoint(500, 0), name: 'Hut' }];
+    const { waypointPasses } = await prepareSyntheticTrack(switchbacks, { waypoints });
+    expect(waypointPasses).toMatchObject([{ distanceM: expect.closeTo(500, 0) }]);
+  });
+
   test.each([
     ['Lodge', 2],
     ['Campground', 2],
