@@ -78,10 +78,13 @@ async function saveInitialData(services: FakeServices, { tracks = [], settings }
   await loadStores(stores);
   if (settings) await stores.settings.getState().updateSettings(settings);
   const drafts = await Promise.all(tracks.map((seed) => createSyntheticDraft(seed.points, seed)));
-  const summaries = await stores.library.getState().addTracks(drafts, 'file', immediateCheckpoint);
+  // The first of the drafts that are added together counts as the newest.
+  const summaries = await stores.library
+    .getState()
+    .addTracks(drafts.reverse(), 'file', immediateCheckpoint);
   await jest.advanceTimersByTimeAsync(0);
   exit();
-  return summaries.map(({ id }) => id);
+  return summaries.map(({ id }) => id).reverse();
 }
 
 /** Starts the app's real routes and stores on fake services and fake timers. */
@@ -128,7 +131,12 @@ export async function renderApp(options: AppOptions = {}) {
     getPathname: () => view.getPathname(),
     /** Counts React's commits anywhere in the app. */
     getCommitCount: () => commitCount,
-    listTrackNames: () => appProcess.stores.library.getState().tracks.map(({ name }) => name),
+    /** Newest first, as the library lists them. */
+    listTrackNames: () =>
+      appProcess.stores.library
+        .getState()
+        .tracks.map(({ name }) => name)
+        .reverse(),
     navigateTo: (path: string) => runAction(() => router.navigate(path)),
     setAppActive: (isActive: boolean) => runAction(() => services.system.setAppActive(isActive)),
 

@@ -21,7 +21,7 @@ interface GradeBand {
 }
 
 /** Returns 0 for flat or descending ground, then 1 to 4 from the gentlest climb to the steepest. */
-export function getGradeClass(gradePercent: number, profile: Profile): number {
+function getGradeClass(gradePercent: number, profile: Profile): number {
   return GRADE_LIMITS_PERCENT[profile].filter((limit) => gradePercent >= limit).length;
 }
 

@@ -15,6 +15,9 @@ test.each([
   ['Trail Head', 'trailhead'],
   ['Left', 'junction'],
   ['Skull and Crossbones', 'danger'],
+  ['Attention', 'danger'],
+  ['alpine_hut', 'shelter'],
+  ['Chute de pierres', 'waypoint'],
   ['No water', 'waypoint'],
   ['Flag, Blue', 'waypoint'],
 ])('reads the symbol "%s" as %s', (symbol, expectedCategory) => {

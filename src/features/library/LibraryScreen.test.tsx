@@ -109,6 +109,17 @@ test.each([
   expect(listCardNames()).toEqual(['Ridge']);
 });
 
+test('a damaged record can be removed', async () => {
+  const app = await renderApp({
+    configureServices: ({ keyValueStore }) => keyValueStore.setItem('track:unreadable', '{'),
+  });
+
+  await pressButton('Remove damaged data');
+  await pressButton('Delete');
+
+  expect(app.keyValueStore.getEntries()).toEqual({});
+});
+
 test('a start with 1,000 tracks reads no points and mounts only the visible cards', async () => {
   const tracks = Array.from({ length: 1000 }, (_, index) => createFlatTrack(`T${index}`, 1000));
 

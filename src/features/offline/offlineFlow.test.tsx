@@ -54,6 +54,15 @@ describe('the download sheet', () => {
     expect(screen.getByRole('button', { name: /^Download/ })).toBeDisabled();
   });
 
+  test('offers the cycling profile when only its corridor fits', async () => {
+    await renderTrackDetail({ tracks: [createDiagonalTrack(600_000)] });
+    await pressButton('Download offline area');
+
+    await pressButton('Switch to cycling');
+
+    expect(screen.getByRole('button', { name: 'Download corridor' })).toBeEnabled();
+  });
+
   test('refuses when the phone lacks the space', async () => {
     const app = await renderTrackDetail();
     app.files.setFreeByteCount(3_000_000);
