@@ -3,9 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { TRACK_SOURCE_ID } from '@core/map/trackLayers';
 import { ChartAxes } from '@features/common/chart/ChartAxes';
 
-import { downloadArea, renderApp, renderFollowedTrack, renderTrackDetail } from './renderApp';
-import { dragChartTo, enterText, getMapProps, pressButton } from './screenDriver';
-import { createSingleTrackGpx } from './trackFiles';
+import {
+  downloadArea,
+  renderApp,
+  renderFollowedTrack,
+  renderTrackDetail,
+} from '@test/screens/renderApp';
+import { dragChartTo, enterText, getMapProps, pressButton } from '@test/screens/screenDriver';
+import { createSingleTrackGpx } from '@test/tracks/trackFiles';
 
 /** Returns the objects whose identity decides whether the line is resent or the chart redrawn. */
 function getDrawnObjects() {

@@ -60,6 +60,12 @@ body > div[style*='safe-area-inset-top'] {
   zoom: var(--font-scale);
 }
 
+/* react-native-web drops the app's size caps. These texts have one: figures, chart axes, markers. */
+.phone-screen
+  :is([role='group'] > :first-child, [role='slider'] *, .maplibregl-marker *)[dir][dir] {
+  zoom: 1;
+}
+
 .status-bar {
   position: absolute;
   inset: 0 0 auto;

@@ -24,9 +24,9 @@ test('library', async ({ app, capture, simulation, trackName }) => {
     createTrekFile(),
     createFile('page.gpx', '<!doctype html><html></html>'),
   ]);
-  await app.getControl(t('common.done')).waitFor();
+  await app.getControl(t('import.reviewNext')).waitFor();
   await capture('import-results');
-  await tap(t('common.done'));
+  await tap(t('import.skipFiles', { count: 1 }));
 
   await simulation.setChoice('downloadPace', 'fast');
   await app.openTrack(trackName);

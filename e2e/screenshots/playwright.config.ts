@@ -28,7 +28,7 @@ export default defineConfig<ScreenshotOptions>({
     },
     {
       name: 'spanish-large-text',
-      use: { locale: 'es-ES', language: 'es', startPath: '/?width=360&height=760&fontScale=1.3' },
+      use: { locale: 'es-ES', language: 'es', startPath: '/?width=320&height=640&fontScale=1.3' },
     },
   ],
 });

@@ -5,7 +5,7 @@ import {
   createRandomWalk,
   createSyntheticDraft,
   immediateCheckpoint,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import { createTrackRepository } from './trackRepository';
 

@@ -1,5 +1,5 @@
 import { createImportHarness } from '@test/stores/importHarness';
-import { createSingleTrackGpx, readContent } from '@test/trackFiles';
+import { createSingleTrackGpx, readContent } from '@test/tracks/trackFiles';
 
 import { exportTrack } from './exportTrack';
 

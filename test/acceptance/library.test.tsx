@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 
-import { downloadArea, renderApp, renderTrackDetail } from '@test/renderApp';
+import { downloadArea, renderApp, renderTrackDetail } from '@test/screens/renderApp';
 import {
   advanceTime,
   enterText,
@@ -10,10 +10,10 @@ import {
   selectTab,
   withinCard,
   withinDialog,
-} from '@test/screenDriver';
-import { RIDGE } from '@test/screenTracks';
-import { createProfilePoints } from '@test/syntheticTracks';
-import { createGpx, createTrackElement } from '@test/trackFiles';
+} from '@test/screens/screenDriver';
+import { RIDGE } from '@test/screens/screenTracks';
+import { createProfilePoints } from '@test/tracks/syntheticTracks';
+import { createGpx, createTrackElement } from '@test/tracks/trackFiles';
 
 /** 500 points, 10 m apart: north to `turnM` over a 300 m climb, then back south. */
 function createHillGpx(turnM: number): string {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { TRACK_SOURCE_ID } from '@core/map/trackLayers';
-import { createFix } from '@test/followHarness';
-import { downloadArea, renderFollowedTrack, renderTrackDetail } from '@test/renderApp';
-import { getMapProps, pressButton } from '@test/screenDriver';
-import { createPoint } from '@test/syntheticTracks';
+import { createFix } from '@test/stores/followHarness';
+import { downloadArea, renderFollowedTrack, renderTrackDetail } from '@test/screens/renderApp';
+import { getMapProps, pressButton } from '@test/screens/screenDriver';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 test('acceptance check 6: off-track alert vibrates, beeps, shows the banner and clears', async () => {
   const app = await renderFollowedTrack({ settings: { thresholdM: 50 } });

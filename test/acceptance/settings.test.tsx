@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { TRACK_COLORS } from '@core/track/trackColors';
 import english from '@i18n/locales/en.json';
 import spanish from '@i18n/locales/es.json';
-import { renderApp, renderTrackDetail } from '@test/renderApp';
+import { renderApp, renderTrackDetail } from '@test/screens/renderApp';
 import {
   advanceTime,
   getLayerPaint,
@@ -11,9 +11,9 @@ import {
   runAction,
   selectRadio,
   selectTab,
-} from '@test/screenDriver';
-import { RIDGE } from '@test/screenTracks';
-import { createSingleTrackGpx } from '@test/trackFiles';
+} from '@test/screens/screenDriver';
+import { RIDGE } from '@test/screens/screenTracks';
+import { createSingleTrackGpx } from '@test/tracks/trackFiles';
 import { flattenMessages } from '@test/translationMessages';
 import { darkColors, lightColors } from '@ui/tokens';
 import { getTrackTint } from '@ui/trackTint';

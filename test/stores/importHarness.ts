@@ -3,7 +3,7 @@ import { createFakeFileService, type FakeFile } from '@dev/fakes/fakeFileService
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import type { ImportStage } from '@state/import/importItem';
 import { createStores } from '@state/stores';
-import { createSingleTrackGpx } from '@test/trackFiles';
+import { createSingleTrackGpx } from '@test/tracks/trackFiles';
 
 /** Creates the real stores over fakes, with shortcuts that drive an import, and loads nothing. */
 export function createImportHarness(keyValueStore = createFakeKeyValueStore()) {

@@ -2,7 +2,11 @@ import type { TrackDraft } from '@core/track/track';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import { createStores } from '@state/stores';
-import { createRandomWalk, createSyntheticDraft, immediateCheckpoint } from '@test/syntheticTracks';
+import {
+  createRandomWalk,
+  createSyntheticDraft,
+  immediateCheckpoint,
+} from '@test/tracks/syntheticTracks';
 
 /** Creates the real stores over a copy of `initialEntries`, and loads nothing. */
 export function createLibraryHarness(initialEntries: Record<string, string> = {}) {

@@ -9,7 +9,7 @@ import {
   createSyntheticDraft,
   immediateCheckpoint,
   prepareSyntheticTrack,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 export const OUTDOORS_PLAN = planBoxDownload([6.8, 45.85, 6.98, 45.98], 'outdoors', 'hiking');
 export const DARK_PLAN = planBoxDownload([6.8, 45.85, 6.98, 45.98], 'dark', 'hiking');

@@ -4,7 +4,7 @@ import {
   createProfilePoints,
   prepareSyntheticTrack,
   type SyntheticPoint,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import { buildElevationChart, getAxisTicks, getUpcomingRange } from './elevationChart';
 

@@ -1,5 +1,5 @@
 import type { Profile } from '@core/track/track';
-import { createProfilePoints, prepareSyntheticTrack } from '@test/syntheticTracks';
+import { createProfilePoints, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
 
 import { getGradeBands } from './gradeBands';
 

@@ -4,8 +4,12 @@ import { XMLValidator } from 'fast-xml-parser';
 import type { TrackContent } from '@core/track/track';
 import { createTrackGeometry } from '@core/track/trackGeometry';
 import { normalizeTrackName } from '@core/track/trackName';
-import { createRandomWalk, createSyntheticDraft, immediateCheckpoint } from '@test/syntheticTracks';
-import { readContent } from '@test/trackFiles';
+import {
+  createRandomWalk,
+  createSyntheticDraft,
+  immediateCheckpoint,
+} from '@test/tracks/syntheticTracks';
+import { readContent } from '@test/tracks/trackFiles';
 
 import { writeGpx } from './gpxWriter';
 

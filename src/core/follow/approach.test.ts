@@ -1,7 +1,7 @@
 import type { PreparedTrack } from '@core/track/preparedTrack';
-import { createFixes, replayFixes, replaySteps } from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, LINE } from '@test/trackShapes';
+import { createFixes, replayFixes, replaySteps } from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, LINE } from '@test/tracks/trackShapes';
 
 let track: PreparedTrack;
 

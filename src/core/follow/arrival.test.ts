@@ -6,9 +6,9 @@ import {
   replaySteps,
   walkTrack,
   type Step,
-} from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, LINE, LOOP, OUT_AND_BACK } from '@test/trackShapes';
+} from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, LINE, LOOP, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 let line: PreparedTrack;
 let loop: PreparedTrack;

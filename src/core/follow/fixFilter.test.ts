@@ -1,4 +1,4 @@
-import { createPoint } from '@test/syntheticTracks';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 import type { Fix } from './fix';
 import { getKnownAccuracyM, isFixDue, isUsableFix } from './fixFilter';

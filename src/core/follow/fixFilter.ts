@@ -9,7 +9,7 @@ export const PROFILE_CADENCES: Record<Profile, { distanceM: number; intervalMs: 
   cycling: { distanceM: 15, intervalMs: 2000 },
 };
 
-const MAX_FIX_AGE_MS = 30_000;
+export const MAX_FIX_AGE_MS = 30_000;
 /** Without it, a fix 4.99 s after the last would be skipped and the interval would double. */
 const INTERVAL_TOLERANCE = 0.1;
 

@@ -1,8 +1,8 @@
 import { getCompassDirection } from '@core/geo/compass';
 import type { PreparedTrack } from '@core/track/preparedTrack';
-import { replaySteps, walkTrack, type Step } from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline } from '@test/trackShapes';
+import { replaySteps, walkTrack, type Step } from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline } from '@test/tracks/trackShapes';
 
 let track: PreparedTrack;
 

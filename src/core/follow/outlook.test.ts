@@ -1,5 +1,9 @@
-import { createPoint, createProfilePoints, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, LINE, OUT_AND_BACK } from '@test/trackShapes';
+import {
+  createPoint,
+  createProfilePoints,
+  prepareSyntheticTrack,
+} from '@test/tracks/syntheticTracks';
+import { createPolyline, LINE, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 import { getOutlook } from './outlook';
 

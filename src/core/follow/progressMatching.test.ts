@@ -8,9 +8,9 @@ import {
   walkOffTrack,
   walkTrack,
   type Step,
-} from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, createSwitchbacks, LOOP, OUT_AND_BACK } from '@test/trackShapes';
+} from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, createSwitchbacks, LOOP, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 let loop: PreparedTrack;
 let outAndBack: PreparedTrack;

@@ -1,7 +1,7 @@
 import type { PreparedTrack } from '@core/track/preparedTrack';
-import { repeatStep, replaySteps, walkTrack } from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, LINE, LOOP, OUT_AND_BACK } from '@test/trackShapes';
+import { repeatStep, replaySteps, walkTrack } from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, LINE, LOOP, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 import { dismissReverseOffer, reverseFollowSession, type FollowSession } from './followSession';
 

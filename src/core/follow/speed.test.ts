@@ -1,4 +1,4 @@
-import { createPoint } from '@test/syntheticTracks';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 import { updateMotion, type Motion } from './speed';
 

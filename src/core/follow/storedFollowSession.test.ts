@@ -7,9 +7,9 @@ import {
   replaySteps,
   walkOffTrack,
   walkTrack,
-} from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, LINE, OUT_AND_BACK } from '@test/trackShapes';
+} from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, LINE, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 import { muteFollowSession } from './followSession';
 import {

@@ -9,8 +9,8 @@ import {
   walkTrack,
   type Replay,
   type Step,
-} from '@test/followReplay';
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
+} from '@test/tracks/followReplay';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
 import {
   createPolyline,
   createSwitchbacks,
@@ -18,7 +18,7 @@ import {
   LOOP,
   OUT_AND_BACK,
   type Offset,
-} from '@test/trackShapes';
+} from '@test/tracks/trackShapes';
 
 import { muteFollowSession, type FollowSession } from './followSession';
 import { restoreFollowSession, toStoredFollowSession } from './storedFollowSession';

@@ -1,4 +1,4 @@
-import { prepareSyntheticTrack } from '@test/syntheticTracks';
+import { prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
 
 import { buildShareImagePath, getShareImageCamera, projectToShareImage } from './shareImageLayout';
 

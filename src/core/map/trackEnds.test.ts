@@ -1,4 +1,4 @@
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
 
 import type { PointOfInterest } from './pointOfInterest';
 import { getTrackEnds } from './trackEnds';

@@ -48,7 +48,7 @@ function buildArrowLayer(id: string, source: string): SymbolLayerSpecification {
       'symbol-placement': 'line',
       'symbol-spacing': 70,
       'icon-image': ARROW_IMAGE_ID,
-      'icon-size': ['interpolate', ['linear'], ['zoom'], 10, 0.9, 14, 1.55],
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 10, 0.6, 13, 0.9, 15, 1.55],
       'icon-rotation-alignment': 'map',
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,

@@ -1,5 +1,5 @@
-import { createPoint, prepareSyntheticTrack } from '@test/syntheticTracks';
-import { createPolyline, createSwitchbacks } from '@test/trackShapes';
+import { createPoint, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
+import { createPolyline, createSwitchbacks } from '@test/tracks/trackShapes';
 
 import {
   buildSectionRemainderSource,

@@ -1,5 +1,5 @@
 import type { Bounds } from '@core/geo/coordinates';
-import { createPoint, SYNTHETIC_ORIGIN } from '@test/syntheticTracks';
+import { createPoint, SYNTHETIC_ORIGIN } from '@test/tracks/syntheticTracks';
 
 import type { PointOfInterest } from './pointOfInterest';
 import { selectVisiblePoints } from './visiblePoints';

@@ -8,7 +8,7 @@ import {
   type LatLon,
 } from '@core/geo/coordinates';
 import { projectToMercator, unprojectFromMercator } from '@core/geo/mercator';
-import { createPoint, createRandomWalk, prepareSyntheticTrack } from '@test/syntheticTracks';
+import { createPoint, createRandomWalk, prepareSyntheticTrack } from '@test/tracks/syntheticTracks';
 
 import { getDownloadRefusal, planBoxDownload, planCorridorDownload } from './downloadPlan';
 import type { DownloadPlan } from './offlineRegion';

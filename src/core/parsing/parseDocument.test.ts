@@ -7,7 +7,7 @@ import {
   createTrackElement,
   readContent,
   readOutcome,
-} from '@test/trackFiles';
+} from '@test/tracks/trackFiles';
 
 import { MAX_FILE_BYTE_COUNT } from './parseDocument';
 

@@ -8,7 +8,7 @@ import {
   createTrackElement,
   readContent,
   readOutcome,
-} from '@test/trackFiles';
+} from '@test/tracks/trackFiles';
 
 const POINTS = createPointElements(3);
 const ROUTE = `<rte><name>Route</name>${createPointElements(2, 45, 'rtept')}</rte>`;

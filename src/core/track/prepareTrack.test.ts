@@ -6,7 +6,7 @@ import {
   createRandomWalk,
   createSyntheticDraft,
   prepareSyntheticTrack,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import { getElevationSamples, getTrackInterval, getTrackPosition } from './trackQueries';
 

@@ -5,7 +5,7 @@ import {
   createSyntheticGeometry,
   immediateCheckpoint,
   type SyntheticPoint,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import { simplifyLine } from './simplifiedLine';
 

@@ -7,8 +7,12 @@ import {
   unwrapLon,
   type LatLon,
 } from '@core/geo/coordinates';
-import { createPoint, createSyntheticGeometry, immediateCheckpoint } from '@test/syntheticTracks';
-import { createPolyline, createSwitchbacks, LINE, OUT_AND_BACK } from '@test/trackShapes';
+import {
+  createPoint,
+  createSyntheticGeometry,
+  immediateCheckpoint,
+} from '@test/tracks/syntheticTracks';
+import { createPolyline, createSwitchbacks, LINE, OUT_AND_BACK } from '@test/tracks/trackShapes';
 
 import { buildSpatialIndex, findMatchesWithin, findNearestMatch } from './spatialIndex';
 

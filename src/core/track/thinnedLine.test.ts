@@ -3,7 +3,7 @@ import {
   createSyntheticGeometry,
   immediateCheckpoint,
   prepareSyntheticTrack,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import { buildSpatialIndex, findNearestMatch } from './spatialIndex';
 import { thinLine } from './thinnedLine';

@@ -3,7 +3,7 @@ import {
   createProfilePoints,
   createRandomWalk,
   prepareSyntheticTrack,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 import {
   getAverageGradePercent,

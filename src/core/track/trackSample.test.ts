@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { readTrackFile } from '@core/parsing/readTrackFile';
-import { immediateCheckpoint as checkpoint } from '@test/syntheticTracks';
+import { immediateCheckpoint as checkpoint } from '@test/tracks/syntheticTracks';
 
 import { prepareTrack } from './prepareTrack';
 

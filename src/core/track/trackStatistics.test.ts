@@ -4,7 +4,7 @@ import {
   createRandomWalk,
   createSyntheticDraft,
   type SyntheticPoint,
-} from '@test/syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 async function getStatistics(points: SyntheticPoint[] | SyntheticPoint[][]) {
   return (await createSyntheticDraft(points)).statistics;

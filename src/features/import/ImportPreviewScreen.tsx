@@ -18,6 +18,7 @@ import { PreviewPartRow } from './PreviewPartRow';
 import { PreviewSummary } from './PreviewSummary';
 
 const SAVE_MODES = ['default', 'parts'] as const;
+const MAX_PART_COUNT_WITHOUT_TOGGLE = 4;
 
 /** What the user has entered. The import screen holds it, so that it outlasts a failed save. */
 export interface PreviewForm {
@@ -57,6 +58,10 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
     onFormChange({ ...form, partIndices: nextIndices });
   }
 
+  function toggleAllParts() {
+    onFormChange({ ...form, partIndices: partIndices.length > 0 ? [] : [...preview.parts.keys()] });
+  }
+
   const header = (
     <View style={styles.header}>
       {preview.parts.length > 0 && (
@@ -80,6 +85,16 @@ export function ImportPreviewScreen(props: ImportPreviewScreenProps) {
           icon="content-cut"
           title={t('import.truncated.title')}
           message={t('import.truncated.message')}
+        />
+      )}
+      {isSeparate && preview.parts.length > MAX_PART_COUNT_WITHOUT_TOGGLE && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t(
+            partIndices.length > 0 ? 'import.preview.selectNone' : 'import.preview.selectAll',
+          )}
+          onPress={toggleAllParts}
         />
       )}
       {!isSeparate && (

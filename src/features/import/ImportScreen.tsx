@@ -57,13 +57,19 @@ export function ImportScreen() {
     }
     if (items.length < 2) return null;
     const doneButton = { label: t('common.done'), onPress: () => openTab('/') };
-    const unsavedItem = items.find(({ stage }) => stage.status === 'preview');
+    const unsavedItems = items.filter(({ stage }) => stage.status === 'preview');
+    const [unsavedItem] = unsavedItems;
     if (!unsavedItem) return <Button {...doneButton} />;
     const reviewButton = {
       label: t('import.reviewNext'),
       onPress: () => setSelectedItemId(unsavedItem.id),
     };
-    return <ButtonRow buttons={[{ ...doneButton, variant: 'secondary' }, reviewButton]} />;
+    const skipLabel = t('import.skipFiles', { count: unsavedItems.length });
+    return (
+      <ButtonRow
+        buttons={[{ ...doneButton, label: skipLabel, variant: 'secondary' }, reviewButton]}
+      />
+    );
   }
 
   return (

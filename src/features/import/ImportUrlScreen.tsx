@@ -51,13 +51,11 @@ export function ImportUrlScreen() {
     dismissAllItems();
   }
 
-  const footer = isBusy ? (
-    <Button variant="secondary" label={t('common.cancel')} onPress={dismissAllItems} />
-  ) : (
+  const footer = (
     <Button
       icon="tray-arrow-down"
       label={t('import.url.submit')}
-      isDisabled={text.trim() === ''}
+      isDisabled={isBusy || text.trim() === ''}
       onPress={submitUrl}
     />
   );
@@ -80,6 +78,14 @@ export function ImportUrlScreen() {
           returnKeyType="go"
         />
         {isBusy && <ImportProgress stage={stage} />}
+        {isBusy && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('common.cancel')}
+            onPress={dismissAllItems}
+          />
+        )}
         {stage?.status === 'failed' && <UrlFailure failure={stage} />}
         {!stage && !isOnline && (
           <Notice

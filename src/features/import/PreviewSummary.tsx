@@ -14,12 +14,16 @@ import { spacing } from '@ui/tokens';
 
 export function PreviewSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
-  const { getDistanceQuantity, getElevationQuantity } = useFormatter();
+  const { formatDistance, getDistanceQuantity, getElevationQuantity } = useFormatter();
   const { statistics, waypointCount, parts } = preview;
   const duplicate = useTrackSummary(preview.duplicateTrackId);
 
   const badges: BadgeProps[] = [];
   if (statistics.isLoop) badges.push({ icon: 'autorenew', label: t('badge.loop') });
+  if (statistics.gapDistanceM > 0) {
+    const label = t('import.preview.gaps', { distance: formatDistance(statistics.gapDistanceM) });
+    badges.push({ icon: 'dots-horizontal', label, tone: 'warning' });
+  }
   if (waypointCount > 0) {
     badges.push({
       icon: 'map-marker',

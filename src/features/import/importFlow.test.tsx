@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeFile } from '@dev/fakes/fakeFileService';
-import { renderApp, type TestApp } from '@test/renderApp';
+import { renderApp, type TestApp } from '@test/screens/renderApp';
 import {
   advanceTime,
   doublePressButton,
@@ -11,13 +11,13 @@ import {
   runAction,
   selectRadio,
   withinCard,
-} from '@test/screenDriver';
+} from '@test/screens/screenDriver';
 import {
   createGpx,
   createPointElements,
   createSingleTrackGpx,
   createTrackElement,
-} from '@test/trackFiles';
+} from '@test/tracks/trackFiles';
 
 const TRACK_URL = 'https://trails.example/col.gpx';
 const COL_FILE = { name: 'col.gpx', content: createSingleTrackGpx('Col') };

@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
-import { enterText, pressButton, runAction, selectRadio, withinDialog } from '@test/screenDriver';
-import { createFlatTrack, RIDGE } from '@test/screenTracks';
+import { renderApp } from '@test/screens/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  runAction,
+  selectRadio,
+  withinDialog,
+} from '@test/screens/screenDriver';
+import { createFlatTrack, RIDGE } from '@test/screens/screenTracks';
 
 const TRACKS = [
   createFlatTrack('Écrins', 1000),
@@ -38,6 +45,17 @@ test('a search with no match says so, and can be cleared', async () => {
 
   await pressButton('Clear search');
   expect(listCardNames()).toHaveLength(3);
+});
+
+test('an import clears the search, so that the new card shows', async () => {
+  await renderApp({ tracks: TRACKS });
+  await enterText('Search tracks', 'ecri');
+
+  await pressButton('Add a track');
+  await pressButton('Try sample hike');
+  await advanceTime(1000);
+
+  expect(listCardNames()[0]).toBe('Khangjim Loop');
 });
 
 test('the sort sheet reorders the cards from newest first to by name', async () => {

@@ -21,6 +21,12 @@ export function TrackList() {
   const { locale } = useFormatter();
   const [sortOrder] = useSetting('sortOrder');
   const [query, setQuery] = useState('');
+  const [previousCount, setPreviousCount] = useState(tracks.length);
+  if (tracks.length !== previousCount) {
+    setPreviousCount(tracks.length);
+    // A search would hide the track that was just imported.
+    if (tracks.length > previousCount) setQuery('');
+  }
   const [menuTrackId, setMenuTrackId] = useState<string | null>(null);
   const menuTrack = useTrackSummary(menuTrackId);
   const sortedTracks = useMemo(

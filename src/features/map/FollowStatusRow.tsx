@@ -7,6 +7,7 @@ import { Badge, type BadgeProps } from '@ui/components/Badge';
 
 import { COMPACT_FONT_SCALE, Text } from '@ui/components/Text';
 import { spacing } from '@ui/tokens';
+import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { AlertsButton } from './AlertsButton';
 import { getFollowStatus, type FollowStatus } from './followStatus';
@@ -26,6 +27,9 @@ const STATUS_STYLES: Record<FollowStatus, Omit<BadgeProps, 'label'>> = {
 /** Beyond this the trip spans several days, and a clock time would mislead. */
 const MAX_ARRIVAL_DURATION_S = 16 * 3600;
 
+/** In a narrower row the estimates take a line of their own. */
+const MIN_SINGLE_ROW_WIDTH = 340;
+
 interface FollowStatusRowProps {
   session: FollowSession;
   durationS: number;
@@ -36,6 +40,8 @@ export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowSt
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
 
+  const [size, handleLayout] = useLayoutSize();
+  const isNarrow = size !== null && size.width < MIN_SINGLE_ROW_WIDTH;
   const status = getFollowStatus(session, useLocationProblems().positionProblem);
 
   const duration = formatDuration(durationS);
@@ -47,16 +53,22 @@ export function FollowStatusRow({ session, durationS, isFlatEstimate }: FollowSt
     );
   }
 
+  const estimatesText = (
+    <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {estimates.join(' · ')}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <View style={styles.status}>
-        <Badge {...STATUS_STYLES[status]} label={t(`follow.status.${status}`)} />
-        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {estimates.join(' · ')}
-        </Text>
+    <View onLayout={handleLayout}>
+      <View style={styles.row}>
+        <View style={styles.status}>
+          <Badge {...STATUS_STYLES[status]} label={t(`follow.status.${status}`)} />
+          {!isNarrow && estimatesText}
+        </View>
+        <AlertsButton />
+        <StopButton />
       </View>
-      <AlertsButton />
-      <StopButton />
+      {isNarrow && estimatesText}
     </View>
   );
 }

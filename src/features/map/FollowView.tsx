@@ -10,6 +10,7 @@ import { PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { MapTopBar } from '@features/common/map/MapTopBar';
 import { PointBanner } from '@features/common/map/PointBanner';
 import { TrackMap } from '@features/common/map/TrackMap';
+import { spacing, TOUCH_TARGET_SIZE } from '@ui/tokens';
 import { useLayoutSize } from '@ui/useLayoutSize';
 
 import { CoordinatesSheet } from './CoordinatesSheet';
@@ -28,6 +29,9 @@ const COVERED_BOTTOM_HEIGHT = PANEL_OVERLAP + 36;
 
 /** With less height below the banners, the chart stays collapsed until the user opens it. */
 const MIN_HEIGHT_FOR_CHART = 520;
+
+/** Three buttons above the attribution. */
+const CONTROLS_HEIGHT = 3 * (TOUCH_TARGET_SIZE + spacing.sm) + COVERED_BOTTOM_HEIGHT;
 
 /** The map with the user on it, the banners above it and the panel below it. */
 export function FollowView({ screenHeight }: { screenHeight: number }) {
@@ -103,6 +107,9 @@ export function FollowView({ screenHeight }: { screenHeight: number }) {
           <MapControls
             trackId={track?.id}
             isCentered={followCamera.isCentered}
+            isCompact={
+              session?.offTrack === true && (mapSize?.height ?? 0) - topBarHeight < CONTROLS_HEIGHT
+            }
             mapBearingDeg={mapBearingDeg}
             onRecenter={followCamera.recenter}
           />

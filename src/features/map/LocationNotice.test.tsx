@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@dev/fakes/createFakeServices';
-import { renderFollowedTrack } from '@test/renderApp';
-import { advanceTime, pressButton } from '@test/screenDriver';
+import { renderFollowedTrack } from '@test/screens/renderApp';
+import { advanceTime, pressButton } from '@test/screens/screenDriver';
 
 type Configuration = (services: FakeServices) => unknown;
 

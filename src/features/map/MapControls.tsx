@@ -9,11 +9,19 @@ import { CompassNeedle } from './CompassNeedle';
 interface MapControlsProps {
   trackId: string | undefined;
   isCentered: boolean;
+  /** Leaves only Recentre, for when the off-track banner takes the room of the others. */
+  isCompact: boolean;
   mapBearingDeg: number;
   onRecenter: () => void;
 }
 
-export function MapControls({ trackId, isCentered, mapBearingDeg, onRecenter }: MapControlsProps) {
+export function MapControls({
+  trackId,
+  isCentered,
+  isCompact,
+  mapBearingDeg,
+  onRecenter,
+}: MapControlsProps) {
   const { t } = useTranslation();
   const [isCourseUp, setIsCourseUp] = useSetting('isCourseUp');
 
@@ -31,13 +39,15 @@ export function MapControls({ trackId, isCentered, mapBearingDeg, onRecenter }: 
         label={t('map.recenter')}
         onPress={onRecenter}
       />
-      <MapStyleButton trackId={trackId} />
-      <IconButton
-        variant="map"
-        icon={<CompassNeedle mapBearingDeg={mapBearingDeg} isActive={isCourseUp} />}
-        label={t(isCourseUp ? 'map.switchToNorthUp' : 'map.switchToCourseUp')}
-        onPress={toggleOrientation}
-      />
+      {!isCompact && <MapStyleButton trackId={trackId} />}
+      {!isCompact && (
+        <IconButton
+          variant="map"
+          icon={<CompassNeedle mapBearingDeg={mapBearingDeg} isActive={isCourseUp} />}
+          label={t(isCourseUp ? 'map.switchToNorthUp' : 'map.switchToCourseUp')}
+          onPress={toggleOrientation}
+        />
+      )}
     </>
   );
 }

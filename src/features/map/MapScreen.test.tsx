@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { METRES_PER_DEGREE } from '@core/geo/coordinates';
 import { POSITION_SOURCE_ID } from '@core/map/positionOverlay';
-import { renderApp, renderFollowedTrack, type TestApp } from '@test/renderApp';
+import { renderApp, renderFollowedTrack, type TestApp } from '@test/screens/renderApp';
 import {
   advanceTime,
   doublePressButton,
@@ -14,9 +14,9 @@ import {
   selectTab,
   withinCard,
   withinDialog,
-} from '@test/screenDriver';
-import { createFlatTrack, RIDGE } from '@test/screenTracks';
-import { SYNTHETIC_ORIGIN } from '@test/syntheticTracks';
+} from '@test/screens/screenDriver';
+import { createFlatTrack, RIDGE } from '@test/screens/screenTracks';
+import { SYNTHETIC_ORIGIN } from '@test/tracks/syntheticTracks';
 
 /** Moves through `[eastM, northM]` offsets 40 s apart, a pace that progress matching accepts. */
 async function walkThrough(app: TestApp, offsets: [number, number][]): Promise<void> {

@@ -18,6 +18,10 @@ export function OffTrackBanner({ mapBearingDeg }: { mapBearingDeg: number }) {
   const { formatDistance } = useFormatter();
   const [alertsEnabled] = useSetting('alertsEnabled');
   const session = useStore(position, (state) => state.session);
+  const isPositionCurrent = useStore(
+    position,
+    ({ gpsStatus }) => gpsStatus === 'good' || gpsStatus === 'weak',
+  );
   const isOffTrack = session?.offTrack === true;
 
   // A live region would be read out again with every change of distance.
@@ -28,6 +32,7 @@ export function OffTrackBanner({ mapBearingDeg }: { mapBearingDeg: number }) {
   if (!isOffTrack || !session.guidance) return null;
   const { distanceM, bearingDeg, isInGap } = session.guidance;
   const direction = t(`direction.${getCompassDirection(bearingDeg)}`);
+  const directionText = t(isInGap ? 'alert.gapDirection' : 'alert.trackDirection', { direction });
   const isMuted = session.mutedAtDeviationM !== null;
 
   return (
@@ -38,7 +43,7 @@ export function OffTrackBanner({ mapBearingDeg }: { mapBearingDeg: number }) {
           {t('alert.offTrackTitle', { distance: formatDistance(distanceM) })}
         </Text>
         <Text variant="secondary" color="onAlert" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {t(isInGap ? 'alert.gapDirection' : 'alert.trackDirection', { direction })}
+          {isPositionCurrent ? directionText : t('alert.lastKnown', { direction: directionText })}
         </Text>
       </View>
       {alertsEnabled && !isMuted && (

@@ -3,9 +3,9 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { FakeMapView } from '@dev/fakes/FakeMapView';
 import type { MapViewProps } from '@services/mapView';
-import { renderApp, renderFollowedTrack, renderTrackDetail } from '@test/renderApp';
-import { doublePressButton, listDialogs, pressButton, runAction } from '@test/screenDriver';
-import { RIDGE } from '@test/screenTracks';
+import { renderApp, renderFollowedTrack, renderTrackDetail } from '@test/screens/renderApp';
+import { doublePressButton, listDialogs, pressButton, runAction } from '@test/screens/screenDriver';
+import { RIDGE } from '@test/screens/screenTracks';
 
 test('a render error shows the recovery screen, and Try again restores the app', async () => {
   // React reports the error that the boundary catches.

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '@features/app/appContext';
 import { ImportNavigator } from '@features/import/ImportNavigator';
+import { OffTrackOverlay } from '@features/map/OffTrackOverlay';
 import { OverlayHost } from '@ui/components/OverlayHost';
 import { useColors, useIsDarkTheme } from '@ui/theme';
 
@@ -36,6 +37,7 @@ export function RootLayout() {
           <Stack.Screen name="track/[id]/share" options={MODAL_OPTIONS} />
         </Stack>
       </OverlayHost>
+      <OffTrackOverlay />
       <ImportNavigator />
       <ToastHost />
     </ThemeProvider>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@features/app/appContext';
-import { BadgeRow } from '@ui/components/Badge';
+import { BadgeRow, type BadgeProps } from '@ui/components/Badge';
 import { ProgressBar } from '@ui/components/ProgressBar';
 import { Text } from '@ui/components/Text';
 import { spacing } from '@ui/tokens';
@@ -13,13 +13,16 @@ import { useTrackRegions } from './useTrackRegions';
 export function CardDownloadProgress({ trackId }: { trackId: string }) {
   const { t } = useTranslation();
   const { formatProgress } = useFormatter();
-  const { pending } = useTrackRegions(trackId);
+  const { saved, pending } = useTrackRegions(trackId);
   if (!pending || pending.state === 'complete') return null;
 
   const percent = formatProgress(pending.progress);
   const label = t(`offline.cardState.${pending.state}`, { percent });
   if (pending.state === 'failed') {
-    return <BadgeRow badges={[{ icon: 'alert-circle', tone: 'error', label }]} />;
+    const badge: BadgeProps = saved
+      ? { icon: 'alert-circle-outline', label: t('offline.updateFailed') }
+      : { icon: 'alert-circle', tone: 'error', label };
+    return <BadgeRow badges={[badge]} />;
   }
   return (
     <View style={styles.row}>

@@ -8,28 +8,27 @@ import { ConfirmDialog } from '@ui/components/Dialog';
 import { IconButton } from '@ui/components/IconButton';
 import { spacing } from '@ui/tokens';
 
-/** Deletes a saved region after confirmation, or cancels an unfinished download at once. */
+/** Deletes a saved region or cancels a download. It asks first when that would lose tiles. */
 export function DeleteRegionButton({ region, name }: { region: OfflineRegion; name: string }) {
   const { t } = useTranslation();
   const { offline } = useStores();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deleteRegion = () => offline.getState().deleteRegion(region.id);
+  const action = region.state === 'complete' ? 'delete' : 'cancel';
   return (
     <View style={styles.container}>
-      {region.state === 'complete' ? (
-        <IconButton
-          icon="trash-can-outline"
-          label={t('offline.delete.label', { name })}
-          onPress={() => setIsDialogOpen(true)}
-        />
-      ) : (
-        <IconButton icon="close" label={t('offline.cancel')} onPress={deleteRegion} />
-      )}
+      <IconButton
+        icon={action === 'delete' ? 'trash-can-outline' : 'close'}
+        label={t(`offline.${action}.label`, { name })}
+        onPress={
+          action === 'delete' || region.progress > 0 ? () => setIsDialogOpen(true) : deleteRegion
+        }
+      />
       {isDialogOpen && (
         <ConfirmDialog
+          title={t(`offline.${action}.title`)}
+          message={t(`offline.${action}.message`, { name })}
           confirmLabel={t('common.delete')}
-          title={t('offline.delete.title')}
-          message={t('offline.delete.message', { name })}
           onConfirm={deleteRegion}
           onClose={() => setIsDialogOpen(false)}
         />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { getDownloadRefusal, getMaxOfflineZoom, planBoxDownload } from '@core/offline/downloadPlan';
 import type { OfflineRegion } from '@core/offline/offlineRegion';
@@ -25,7 +26,9 @@ export function OfflineAreaCard({ summary }: { summary: TrackSummary }) {
     <Section>
       {!saved && !pending && <DownloadRow summary={summary} />}
       {saved && <SavedRegion summary={summary} region={saved} canUpdate={!pending} />}
-      {pending && <PendingRegion summary={summary} region={pending} />}
+      {pending && (
+        <PendingRegion summary={summary} region={pending} isUpdate={saved !== undefined} />
+      )}
     </Section>
   );
 }
@@ -58,14 +61,21 @@ function SavedRegion({ summary, region, canUpdate }: RegionProps & { canUpdate: 
   const { t } = useTranslation();
   const getRegionText = useRegionText();
   const [styleId] = useSetting('mapStyleId');
+  const hasCheckFailed = useStore(useStores().offline, (state) => state.hasCheckFailed);
   const isOutdated =
     region.styleId !== styleId || region.maxZoom !== getMaxOfflineZoom(summary.profile);
   const savedProfile = region.maxZoom === getMaxOfflineZoom('hiking') ? 'hiking' : 'cycling';
   return (
     <>
       <ListRow
-        leading={<IconTile icon="check-circle" tone="success" />}
-        title={t('offline.available')}
+        leading={
+          hasCheckFailed ? (
+            <IconTile icon="alert-circle" tone="warning" />
+          ) : (
+            <IconTile icon="check-circle" tone="success" />
+          )
+        }
+        title={t(hasCheckFailed ? 'badge.unchecked' : 'offline.available')}
         subtitle={getRegionText(region)}
         trailing={<DeleteRegionButton region={region} name={summary.name} />}
       />
@@ -91,7 +101,7 @@ function SavedRegion({ summary, region, canUpdate }: RegionProps & { canUpdate: 
   );
 }
 
-function PendingRegion({ summary, region }: RegionProps) {
+function PendingRegion({ summary, region, isUpdate }: RegionProps & { isUpdate: boolean }) {
   const { t } = useTranslation();
   const getRegionText = useRegionText();
   const { retryDownload } = useStores().offline.getState();
@@ -102,7 +112,7 @@ function PendingRegion({ summary, region }: RegionProps) {
       <>
         <ListRow
           leading={<IconTile icon="alert-circle-outline" tone="error" />}
-          title={t('offline.failedTitle')}
+          title={t(isUpdate ? 'offline.updateFailedTitle' : 'offline.failedTitle')}
           subtitle={t(`offline.error.${region.error ?? 'unknown'}`)}
           trailing={cancelButton}
         />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeMapService } from '@dev/fakes/fakeMapService';
-import { downloadArea, renderTrackDetail } from '@test/renderApp';
+import { downloadArea, renderTrackDetail } from '@test/screens/renderApp';
 import {
   doublePressButton,
   pressButton,
@@ -10,9 +10,9 @@ import {
   selectTab,
   withinCard,
   withinDialog,
-} from '@test/screenDriver';
-import { createFlatTrack, RIDGE, type TrackSeed } from '@test/screenTracks';
-import { createPoint } from '@test/syntheticTracks';
+} from '@test/screens/screenDriver';
+import { createFlatTrack, RIDGE, type TrackSeed } from '@test/screens/screenTracks';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 function createDiagonalTrack(sideM: number): TrackSeed {
   return { name: 'Traverse', points: [createPoint(0, 0), createPoint(sideM, sideM)] };
@@ -141,6 +141,18 @@ describe('a region in Track Detail and on its card', () => {
     expect(screen.getByText('Available offline')).toBeOnTheScreen();
   });
 
+  test('is not called Offline when its packs cannot be checked', async () => {
+    const app = await renderTrackDetail();
+    await startDownload();
+    await runAction(() => app.maps.advanceDownload(1));
+    app.maps.setOperationFailing('listPacks', true);
+
+    await app.restart();
+
+    expect(withinCard('Ridge').queryByText('Offline')).toBeNull();
+    expect(withinCard('Ridge').getByText('Map not checked')).toBeOnTheScreen();
+  });
+
   test('can be cancelled', async () => {
     const app = await renderTrackDetail();
     await startDownload();
@@ -149,6 +161,17 @@ describe('a region in Track Detail and on its card', () => {
 
     expect(screen.getByRole('button', { name: 'Download offline area' })).toBeOnTheScreen();
     expect(app.maps.getPacks()).toEqual([]);
+  });
+
+  test('asks before it discards downloaded tiles', async () => {
+    const app = await renderTrackDetail();
+    await startDownload();
+    await runAction(() => app.maps.advanceDownload(0.5));
+
+    await pressButton('Cancel download');
+
+    expect(screen.getByText('Delete this download?')).toBeOnTheScreen();
+    expect(app.maps.getPacks()).toHaveLength(1);
   });
 
   test('offers an update once the profile differs from the saved one', async () => {

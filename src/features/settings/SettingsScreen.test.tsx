@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import french from '@i18n/locales/fr.json';
-import { renderApp, renderFollowedTrack } from '@test/renderApp';
+import { renderApp, renderFollowedTrack } from '@test/screens/renderApp';
 import {
   pressButton,
   runAction,
@@ -9,7 +9,7 @@ import {
   selectTab,
   toggleSwitch,
   withinCard,
-} from '@test/screenDriver';
+} from '@test/screens/screenDriver';
 
 async function openSettingsWhileFollowing() {
   const app = await renderFollowedTrack();

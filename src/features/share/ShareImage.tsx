@@ -9,18 +9,9 @@ import {
 } from '@core/map/shareImageLayout';
 import { getTrackPosition } from '@core/track/trackQueries';
 import type { OpenTrackProps } from '@features/common/TrackRoute';
-import { buildContourPath } from '@ui/components/contourPaths';
 import { fixedColors, lightColors } from '@ui/tokens';
 
 import { ShareCaption } from './ShareCaption';
-
-const CONTOUR_PATH = buildContourPath({
-  centerX: 860,
-  centerY: 160,
-  ringCount: 20,
-  ringSpacing: 56,
-  aspectRatio: 1.3,
-});
 
 interface ShareImageProps extends OpenTrackProps {
   ref: Ref<Svg>;
@@ -39,7 +30,6 @@ export function ShareImage(props: ShareImageProps) {
   return (
     <Svg ref={ref} width={layoutSize} height={layoutSize} viewBox={`0 0 ${SIZE} ${SIZE}`}>
       <Rect width={SIZE} height={SIZE} fill={lightColors.surfaceVariant} />
-      <Path d={CONTOUR_PATH} fill="none" stroke={lightColors.divider} strokeWidth={2} />
       {snapshotUri && (
         <Image href={{ uri: snapshotUri }} width={SIZE} height={SIZE} onLoad={onSnapshotLoad} />
       )}

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Image, Text } from 'react-native-svg';
 
-import { renderTrackDetail, type TestApp } from '@test/renderApp';
-import { advanceTime, doublePressButton, pressButton, runAction } from '@test/screenDriver';
+import { renderTrackDetail, type TestApp } from '@test/screens/renderApp';
+import { advanceTime, doublePressButton, pressButton, runAction } from '@test/screens/screenDriver';
 
 let app: TestApp;
 

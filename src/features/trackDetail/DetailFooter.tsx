@@ -15,7 +15,7 @@ import { MAIN_BUTTON_HEIGHT, spacing } from '@ui/tokens';
 
 export function DetailFooter({ summary }: { summary: TrackSummary }) {
   const { t } = useTranslation();
-  const { follow, library, position } = useStores();
+  const { follow, library, position, toasts } = useStores();
   const followedTrack = useTrackSummary(useStore(follow, (state) => state.trackId));
   const hasArrived = useStore(position, (state) => state.session?.followPhase === 'arrived');
   const isReplacingFollow = followedTrack && followedTrack.id !== summary.id && !hasArrived;
@@ -30,6 +30,12 @@ export function DetailFooter({ summary }: { summary: TrackSummary }) {
   function reverseTrack() {
     playHaptic();
     void library.getState().updateTrack(summary.id, { isReversed: !summary.isReversed });
+    toasts
+      .getState()
+      .showToast({
+        kind: 'success',
+        messageKey: summary.isReversed ? 'directionRestored' : 'directionReversed',
+      });
   }
 
   return (

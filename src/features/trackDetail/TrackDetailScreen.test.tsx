@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, renderTrackDetail } from '@test/renderApp';
+import { renderApp, renderTrackDetail } from '@test/screens/renderApp';
 import {
   doublePressButton,
   dragChartTo,
@@ -8,9 +8,9 @@ import {
   pressButton,
   selectRadio,
   withinDialog,
-} from '@test/screenDriver';
-import { createFlatTrack, RIDGE } from '@test/screenTracks';
-import { createPoint } from '@test/syntheticTracks';
+} from '@test/screens/screenDriver';
+import { createFlatTrack, RIDGE } from '@test/screens/screenTracks';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 test('shows the statistics', async () => {
   await renderTrackDetail();

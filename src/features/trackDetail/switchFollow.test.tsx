@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderFollowedTrack, type TestApp } from '@test/renderApp';
-import { pressButton, selectTab, withinDialog } from '@test/screenDriver';
-import { createFlatTrack, RIDGE } from '@test/screenTracks';
+import { renderFollowedTrack, type TestApp } from '@test/screens/renderApp';
+import { pressButton, selectTab, withinDialog } from '@test/screens/screenDriver';
+import { createFlatTrack, RIDGE } from '@test/screens/screenTracks';
 
 let app: TestApp;
 

@@ -1,5 +1,5 @@
-import { advanceTime, createFix, createFollowingHarness } from '@test/followHarness';
-import { createPoint } from '@test/syntheticTracks';
+import { advanceTime, createFix, createFollowingHarness } from '@test/stores/followHarness';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 describe.each([
   { vibrate: true, beep: true, channelName: 'Alerts with vibration and beep' },

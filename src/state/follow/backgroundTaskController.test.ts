@@ -3,7 +3,7 @@ import {
   createFollowHarness,
   createFollowingHarness,
   type FollowHarness,
-} from '@test/followHarness';
+} from '@test/stores/followHarness';
 
 test('no task runs without a follow', async () => {
   const app = await createFollowHarness();

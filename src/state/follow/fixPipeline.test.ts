@@ -1,4 +1,4 @@
-import { advanceTime, createFix, createFollowingHarness } from '@test/followHarness';
+import { advanceTime, createFix, createFollowingHarness } from '@test/stores/followHarness';
 
 test('a fix delivered by both the watch and the task counts once', async () => {
   const app = await createFollowingHarness();
@@ -18,6 +18,24 @@ test('stale fixes raise no alert', async () => {
   await app.moveTo(80, 100, { timestamp: Date.now() - 120_000 });
   await app.moveTo(80, 100, { timestamp: Date.now() - 110_000 });
   expect(app.getPosition()).toMatchObject({ fix: null, session: { offTrackFixCount: 0 } });
+});
+
+test.each([
+  ['ahead of', 3_600_000],
+  ['behind', -3_600_000],
+])('a phone clock one hour %s satellite time still gets its alert', async (_relation, offsetMs) => {
+  const app = await createFollowingHarness();
+  for (const eastM of [0, 0, 0, 80, 80]) {
+    await app.moveTo(eastM, 100, { timestamp: Date.now() + 5000 - offsetMs });
+  }
+  expect(app.alerts.vibrationCount).toBe(1);
+});
+
+test('a cached fix that is delivered again and again stays stale', async () => {
+  const app = await createFollowingHarness();
+  const timestamp = Date.now() - 3_600_000;
+  for (let count = 0; count < 6; count += 1) await app.moveTo(0, 100, { timestamp });
+  expect(app.getPosition().fix).toBeNull();
 });
 
 test('fixes of unknown accuracy raise an alert', async () => {

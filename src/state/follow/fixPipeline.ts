@@ -1,3 +1,4 @@
+import { NO_CLOCK_OFFSET, updateClockOffset } from '@core/follow/clockOffset';
 import type { Fix } from '@core/follow/fix';
 import { isFixDue, isUsableFix } from '@core/follow/fixFilter';
 import { updateMotion, type Motion } from '@core/follow/speed';
@@ -26,6 +27,15 @@ export function createFixPipeline(
   { sessions, publisher, alertDelivery, watchdog }: PipelineParts,
 ) {
   let motion: Motion | null = null;
+  let clockOffset = NO_CLOCK_OFFSET;
+
+  /** Returns `fixes` in time order, with their timestamps on the phone's clock. */
+  function alignFixes(fixes: Fix[], nowMs: number): Fix[] {
+    const sortedFixes = [...fixes].sort((first, second) => first.timestamp - second.timestamp);
+    const newestFix = sortedFixes.at(-1);
+    if (newestFix) clockOffset = updateClockOffset(clockOffset, newestFix, nowMs);
+    return sortedFixes.map((fix) => ({ ...fix, timestamp: fix.timestamp + clockOffset.offsetMs }));
+  }
 
   /** Filters `fixes` by validity and cadence, and adds those that pass to `motion`. */
   function acceptFixes(fixes: Fix[], track: PreparedTrack | null): Fix[] {
@@ -35,7 +45,7 @@ export function createFixPipeline(
     // A follow takes its first fix without waiting for the cadence.
     let lastDueFix = session?.lastFix === null ? null : (motion?.lastFix ?? null);
     const acceptedFixes: Fix[] = [];
-    for (const fix of [...fixes].sort((first, second) => first.timestamp - second.timestamp)) {
+    for (const fix of alignFixes(fixes, nowMs)) {
       const lastFixAt = motion?.lastFix.timestamp ?? session?.lastFixAt ?? null;
       if (!isUsableFix(fix, lastFixAt, nowMs) || !isFixDue(fix, lastDueFix, profile)) continue;
       motion = updateMotion(motion, fix);

@@ -3,8 +3,8 @@ import {
   createFollowHarness,
   createFollowingHarness,
   type FollowHarness,
-} from '@test/followHarness';
-import { createPoint } from '@test/syntheticTracks';
+} from '@test/stores/followHarness';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 function getProgressM(app: FollowHarness): number {
   return Math.round(app.getPosition().session!.progressM);

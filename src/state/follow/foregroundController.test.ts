@@ -3,7 +3,7 @@ import {
   createFollowHarness,
   createFollowingHarness,
   type FollowHarness,
-} from '@test/followHarness';
+} from '@test/stores/followHarness';
 
 function getWatchCounts({ location }: FollowHarness) {
   return { fix: location.getFixWatchCount(), heading: location.getHeadingWatchCount() };

@@ -4,7 +4,7 @@ import {
   createFix,
   createFollowingHarness,
   type FollowHarness,
-} from '@test/followHarness';
+} from '@test/stores/followHarness';
 
 async function moveHeadless(app: FollowHarness, eastM: number, fixCount = 1): Promise<void> {
   for (let count = 0; count < fixCount; count += 1) {

@@ -1,4 +1,8 @@
-import { advanceTime, createFollowingHarness, type FollowHarness } from '@test/followHarness';
+import {
+  advanceTime,
+  createFollowingHarness,
+  type FollowHarness,
+} from '@test/stores/followHarness';
 
 const TIMEOUT_MS = 180_000;
 

@@ -3,7 +3,7 @@ import {
   createFollowHarness,
   createFollowingHarness,
   type FollowHarness,
-} from '@test/followHarness';
+} from '@test/stores/followHarness';
 
 async function createMapHarness(): Promise<FollowHarness> {
   const app = await createFollowHarness();

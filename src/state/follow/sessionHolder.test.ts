@@ -1,5 +1,5 @@
-import { createFix, createFollowingHarness, type FollowHarness } from '@test/followHarness';
-import { createPoint } from '@test/syntheticTracks';
+import { createFix, createFollowingHarness, type FollowHarness } from '@test/stores/followHarness';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 test('the stored follow holds no coordinates', async () => {
   const app = await createFollowingHarness();

@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createFakeNetworkService } from '@dev/fakes/fakeNetworkService';
-import { createSingleTrackGpx, readOutcome } from '@test/trackFiles';
+import { createSingleTrackGpx, readOutcome } from '@test/tracks/trackFiles';
 
 import { downloadFile } from './downloadFile';
 

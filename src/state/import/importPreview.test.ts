@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createImportHarness } from '@test/stores/importHarness';
-import { createGpx, createPointElements, createTrackElement } from '@test/trackFiles';
+import { createGpx, createPointElements, createTrackElement } from '@test/tracks/trackFiles';
 
 const COURSE = readFileSync('test/fixtures/tracks/course.tcx');
 const TREK = createGpx(

@@ -1,6 +1,6 @@
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import { createImportHarness } from '@test/stores/importHarness';
-import { createSingleTrackGpx } from '@test/trackFiles';
+import { createSingleTrackGpx } from '@test/tracks/trackFiles';
 
 const WALK = createSingleTrackGpx('Walk');
 const RIDE = createSingleTrackGpx('Ride', 3, 46);

@@ -22,6 +22,8 @@ import type { RegionResult } from './downloadRegion';
 /** The download queue. No action rejects. */
 interface OfflineState {
   regions: OfflineRegion[];
+  /** True when the records could not be checked against the packs, so `complete` is unproven. */
+  hasCheckFailed: boolean;
   /**
    * Reads the records, reconciles them with the packs and the library, and resumes the queue.
    * A later call does nothing, unless the records could not be read.
@@ -55,6 +57,7 @@ export function createOfflineStore(
 
   const store = createStore<OfflineState>(() => ({
     regions: [],
+    hasCheckFailed: false,
     loadRegions,
     async startDownload(trackId, plan) {
       await loadRegions();
@@ -113,7 +116,8 @@ export function createOfflineStore(
   function loadRegions(): Promise<void> {
     loading = enqueue(async () => {
       if (hasReadRecords) return;
-      await runOrShowToast(readAndReconcile(), 'regionsUnreadable');
+      const isChecked = await runOrShowToast(readAndReconcile(), 'regionsUnreadable');
+      store.setState({ hasCheckFailed: !isChecked });
       await discardRegionsOfDeletedTracks();
       refreshQueue();
     });

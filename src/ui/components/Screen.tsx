@@ -25,6 +25,8 @@ export function TabScreen({ title, action, children }: TabScreenProps) {
         <Text
           role="heading"
           variant="screenTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.title}
         >

@@ -6,7 +6,7 @@ import { createFakeMapService } from '@dev/fakes/fakeMapService';
 import { FakeMapView } from '@dev/fakes/FakeMapView';
 import type { MapViewProps } from '@services/mapView';
 import { createFakePoiService } from '@test/fakePoiService';
-import { downloadArea, renderFollowedTrack, renderTrackDetail } from '@test/renderApp';
+import { downloadArea, renderFollowedTrack, renderTrackDetail } from '@test/screens/renderApp';
 import {
   advanceTime,
   closeDialog,
@@ -16,8 +16,8 @@ import {
   pressElement,
   runAction,
   selectRadio,
-} from '@test/screenDriver';
-import { createPoint } from '@test/syntheticTracks';
+} from '@test/screens/screenDriver';
+import { createPoint } from '@test/tracks/syntheticTracks';
 
 function StalledMapView(props: MapViewProps) {
   return <FakeMapView {...props} onStyleLoad={() => undefined} />;

@@ -1,4 +1,4 @@
-import { createPoint, type SyntheticPoint } from './syntheticTracks';
+import { createPoint, type SyntheticPoint } from '@test/tracks/syntheticTracks';
 
 /** Metres from the synthetic origin. */
 export type Offset = [eastM: number, northM: number];

@@ -12,10 +12,10 @@ import { AppProviders } from '@features/app/AppProviders';
 import type { Unsubscribe } from '@services/subscription';
 import { createStores, loadStores, type Stores } from '@state/stores';
 
-import { createFix } from './followHarness';
-import { advanceTime, pressButton, runAction } from './screenDriver';
-import { RIDGE, type TrackSeed } from './screenTracks';
-import { createSyntheticDraft, immediateCheckpoint } from './syntheticTracks';
+import { createFix } from '@test/stores/followHarness';
+import { advanceTime, pressButton, runAction } from '@test/screens/screenDriver';
+import { RIDGE, type TrackSeed } from '@test/screens/screenTracks';
+import { createSyntheticDraft, immediateCheckpoint } from '@test/tracks/syntheticTracks';
 
 interface AppOptions {
   /** Saved before the app starts, oldest first. */

@@ -11,8 +11,8 @@ import { offsetPosition, type LatLon } from '@core/geo/coordinates';
 import type { PreparedTrack } from '@core/track/preparedTrack';
 import { getTrackPosition } from '@core/track/trackQueries';
 
-import { createSeededRandom } from './syntheticTracks';
-import { createPolyline, type Offset } from './trackShapes';
+import { createSeededRandom } from '@test/tracks/syntheticTracks';
+import { createPolyline, type Offset } from '@test/tracks/trackShapes';
 
 /** A true position. `trueProgressM` is set while the user is on the track. */
 export type Step = LatLon & { trueProgressM?: number };

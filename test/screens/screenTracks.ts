@@ -1,7 +1,11 @@
 import type { LatLon } from '@core/geo/coordinates';
 import type { Waypoint } from '@core/track/track';
 
-import { createPoint, createProfilePoints, type SyntheticPoint } from './syntheticTracks';
+import {
+  createPoint,
+  createProfilePoints,
+  type SyntheticPoint,
+} from '@test/tracks/syntheticTracks';
 
 export interface TrackSeed {
   name: string;

@@ -1,7 +1,7 @@
 import { readTrackFile, type ReadOptions, type TrackFile } from '@core/parsing/readTrackFile';
 import { TrackFileError } from '@core/parsing/trackFileError';
 
-import { immediateCheckpoint } from './syntheticTracks';
+import { immediateCheckpoint } from '@test/tracks/syntheticTracks';
 
 export function createGpx(content: string): string {
   return `<?xml version="1.0" encoding="UTF-8"?>\n<gpx version="1.1">${content}</gpx>`;

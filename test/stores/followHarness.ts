@@ -9,7 +9,7 @@ import {
   createSyntheticDraft,
   immediateCheckpoint,
   type SyntheticPoint,
-} from './syntheticTracks';
+} from '@test/tracks/syntheticTracks';
 
 interface HarnessOptions {
   settings?: Partial<Settings>;
