@@ -30,12 +30,10 @@ export function DetailFooter({ summary }: { summary: TrackSummary }) {
   function reverseTrack() {
     playHaptic();
     void library.getState().updateTrack(summary.id, { isReversed: !summary.isReversed });
-    toasts
-      .getState()
-      .showToast({
-        kind: 'success',
-        messageKey: summary.isReversed ? 'directionRestored' : 'directionReversed',
-      });
+    toasts.getState().showToast({
+      kind: 'success',
+      messageKey: summary.isReversed ? 'directionRestored' : 'directionReversed',
+    });
   }
 
   return (
