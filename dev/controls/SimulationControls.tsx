@@ -17,6 +17,12 @@ interface SimulationControlsProps {
 
 export function SimulationControls({ fakes, follow }: SimulationControlsProps) {
   const track = useStore(follow, (state) => state.track);
+
+  async function storeDamagedTrack() {
+    await fakes.keyValueStore.setItem('track:damaged', '{');
+    await restartApp();
+  }
+
   return (
     <aside className="simulation-controls" aria-label="Simulation">
       <header>
@@ -53,6 +59,7 @@ export function SimulationControls({ fakes, follow }: SimulationControlsProps) {
           <ConditionToggle name="areWritesFailing" />
           <ConditionToggle name="areReadsFailing" />
           <ConditionToggle name="isFreeSpaceLow" />
+          <button onClick={storeDamagedTrack}>Store a damaged track</button>
         </fieldset>
       </div>
     </aside>

@@ -64,6 +64,20 @@ test('library', async ({ app, capture, simulation, trackName }) => {
   await capture('library-failed');
 });
 
+test('damaged and missing tracks', async ({ app, capture, page, simulation }) => {
+  const { t, tap } = app;
+  await app.getText(t('library.empty.title')).waitFor();
+  await simulation.storeDamagedTrack();
+  await app.getControl(t('library.unreadable.remove')).waitFor();
+  await capture('library-damaged');
+  await tap(t('library.unreadable.remove'));
+  await capture('library-damaged-remove');
+
+  await page.goto('/track/unknown');
+  await app.getText(t('detail.missing.title')).waitFor();
+  await capture('detail-missing');
+});
+
 test('import', async ({ app, capture, simulation, trackName }) => {
   const { t, tap } = app;
   await tap(t('add.title'));
@@ -107,7 +121,7 @@ test('import', async ({ app, capture, simulation, trackName }) => {
   await capture('import-progress');
 });
 
-test('settings', async ({ app, capture, openSample, simulation }) => {
+test('settings', async ({ app, capture, openSample, simulation, trackName }) => {
   const { t, tap } = app;
   await simulation.setChoice('downloadPace', 'fast');
   await openSample();
@@ -123,6 +137,9 @@ test('settings', async ({ app, capture, openSample, simulation }) => {
   await app.closeOverlay();
   await app.getControl(t('about.title')).scrollIntoViewIfNeeded();
   await capture('settings-storage');
+  await tap(t('offline.delete.label', { name: trackName }));
+  await capture('settings-delete-map');
+  await tap(t('common.cancel'));
   await tap(t('faq.title'));
   await tap(t('faq.entries.offlineMaps.question'));
   await capture('faq');

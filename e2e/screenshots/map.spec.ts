@@ -22,6 +22,7 @@ test('following', async ({ app, capture, openSample, page, simulation }) => {
   await simulation.jumpToPercent(22);
   await simulation.setToggle('isWalking', true);
   await app.getText(/Khangjim$/).waitFor();
+  await page.waitForTimeout(4 * FIX_WAIT_MS);
   await capture('map-following');
   await simulation.setToggle('isWalking', false);
   await app.getControl(t('position.title'), 'img').click({ force: true });
@@ -42,6 +43,9 @@ test('following', async ({ app, capture, openSample, page, simulation }) => {
   await simulation.leaveTrack(140);
   await app.getControl(t('alert.mute')).waitFor();
   await capture('map-off-track');
+  await app.openTab('library');
+  await capture('library-off-track');
+  await app.openTab('map');
   await tap(t('alert.mute'));
   await capture('map-muted');
   await simulation.returnToTrack();

@@ -57,6 +57,7 @@ export function createSimulationDriver(page: Page) {
     },
     returnToTrack: () => clickButton('Return'),
     receiveFiles: (files: Files) => chooseFiles(files, () => clickButton('Receive a file')),
+    storeDamagedTrack: () => clickAndWaitForLoad('Store a damaged track'),
     restartApp: () => clickAndWaitForLoad('Restart the app'),
 
     /** Waits until a map is visible and every visible map has drawn its tiles. */

@@ -6,8 +6,6 @@ const ALLOWED_FONT_FILES = [
   'AtkinsonHyperlegibleNext_500Medium.ttf',
   'AtkinsonHyperlegibleNext_700Bold.ttf',
   'AtkinsonHyperlegibleNext_800ExtraBold.ttf',
-  // Unused. On Android, every expo-router layout imports it through the native tabs' icons.
-  'MaterialSymbols_400Regular.ttf',
 ];
 
 function isUnusedFont(modulePath: string): boolean {

@@ -12,7 +12,7 @@ export const ARROW_IMAGE_ID = 'senda-arrow';
 const LINE_WIDTH = 6;
 const CASING_WIDTH = 9.5;
 /** Any darker, and the style's own dark labels and contours could not be read. */
-const DIM_OPACITY = 0.52;
+const DIM_OPACITY = 0.58;
 
 export interface TrackLineColors {
   line: string;

@@ -28,7 +28,7 @@ export function CoordinatesSheet({ fix, onClose }: { fix: Fix; onClose: () => vo
             </Text>
             <Text
               selectable
-              variant={notation === 'decimal' ? 'largeFigure' : 'figure'}
+              variant={notation === 'decimal' ? 'headline' : 'figure'}
               maxFontSizeMultiplier={1.2}
             >
               {`${coordinates[notation].lat}\n${coordinates[notation].lon}`}

@@ -29,6 +29,7 @@ const COVERED_BOTTOM_HEIGHT = PANEL_OVERLAP + 36;
 
 /** With less height below the banners, the chart stays collapsed until the user opens it. */
 const MIN_HEIGHT_FOR_CHART = 520;
+const MIN_HEIGHT_FOR_TWO_BANNERS = 660;
 
 /** Three buttons above the attribution. */
 const CONTROLS_HEIGHT = 3 * (TOUCH_TARGET_SIZE + spacing.sm) + COVERED_BOTTOM_HEIGHT;
@@ -115,18 +116,19 @@ export function FollowView({ screenHeight }: { screenHeight: number }) {
           />
         }
       >
-        {selectedPoint ? (
+        {selectedPoint && (
           <PointBanner
             point={selectedPoint}
             userPosition={fix}
             track={track}
             onClose={() => setSelectedPoint(null)}
           />
-        ) : (
-          track &&
-          session && <FollowBanner track={track} session={session} mapBearingDeg={mapBearingDeg} />
         )}
-        <LocationNotice />
+        <LocationNotice hasRoomForBoth={screenHeight >= MIN_HEIGHT_FOR_TWO_BANNERS}>
+          {!selectedPoint && track && session && (
+            <FollowBanner track={track} session={session} mapBearingDeg={mapBearingDeg} />
+          )}
+        </LocationNotice>
       </MapTopBar>
       {isCoordinatesSheetOpen && fix && (
         <CoordinatesSheet fix={fix} onClose={() => setIsCoordinatesSheetOpen(false)} />

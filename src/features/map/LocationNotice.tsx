@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -25,27 +25,37 @@ const PROBLEM_STYLES: Record<LocationProblem, { icon: IconName; tone: Tone }> = 
   backgroundFailed: { icon: 'cellphone-off', tone: 'error' },
 };
 
+interface LocationNoticeProps {
+  /** The banner above the notice. */
+  children: ReactNode;
+  /** On a short screen the notice takes the banner's place, to leave some of the map. */
+  hasRoomForBoth: boolean;
+}
+
 /**
  * Shows the most pressing problem over the map. A background problem can be dismissed for the
  * current follow; the panel's bell keeps showing it.
  */
-export function LocationNotice() {
+export function LocationNotice({ children, hasRoomForBoth }: LocationNoticeProps) {
   const { positionProblem, backgroundProblems } = useLocationProblems();
   const startedAt = useStore(useStores().position, (state) => state.session?.startedAt);
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
   const getKey = (problem: LocationProblem) => `${startedAt} ${problem}`;
+  const problem =
+    positionProblem ??
+    backgroundProblems.find((candidate) => !dismissedKeys.includes(getKey(candidate)));
 
-  if (positionProblem) return <ProblemNotice problem={positionProblem} isFloating />;
-  const problem = backgroundProblems.find(
-    (candidate) => !dismissedKeys.includes(getKey(candidate)),
-  );
-  if (!problem) return null;
+  if (!problem) return children;
+  const dismissProblem = () => setDismissedKeys([...dismissedKeys, getKey(problem)]);
   return (
-    <ProblemNotice
-      problem={problem}
-      isFloating
-      onDismiss={() => setDismissedKeys([...dismissedKeys, getKey(problem)])}
-    />
+    <>
+      {hasRoomForBoth && children}
+      <ProblemNotice
+        problem={problem}
+        isFloating
+        onDismiss={positionProblem ? undefined : dismissProblem}
+      />
+    </>
   );
 }
 

@@ -82,5 +82,11 @@ const useStyles = createStylesHook((colors) => ({
   },
   texts: { flexGrow: 100, flexBasis: 170 },
   muteButton: { flexGrow: 1 },
-  mutedMark: { alignItems: 'center' },
+  mutedMark: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 }));

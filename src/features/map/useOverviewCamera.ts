@@ -4,6 +4,7 @@ import type { Bounds } from '@core/geo/coordinates';
 import type { Size } from '@core/map/camera';
 import { useStores } from '@features/app/appContext';
 import { PANEL_OVERLAP } from '@features/common/BottomPanel';
+import { SCALE_BAR_HEIGHT } from '@features/common/map/MapFooter';
 import { useFittedCamera } from '@features/common/map/useFittedCamera';
 import type { MapCamera } from '@services/mapView';
 
@@ -17,5 +18,5 @@ export function useOverviewCamera(mapSize: Size | null, coveredTop: number): Map
     const summary = tracks.find(({ id }) => id === trackId) ?? tracks.at(-1);
     return summary?.bounds ?? WORLD_BOUNDS;
   });
-  return useFittedCamera(bounds, mapSize, PANEL_OVERLAP, coveredTop);
+  return useFittedCamera(bounds, mapSize, PANEL_OVERLAP + SCALE_BAR_HEIGHT, coveredTop);
 }

@@ -36,7 +36,7 @@ export function StatisticsCard({ summary, track, cursorM, onCursorChange }: Stat
       <View style={styles.details}>
         <ElevationChart
           track={track}
-          height={112}
+          height={92}
           cursorM={cursorM}
           onCursorChange={onCursorChange}
         />

@@ -25,7 +25,7 @@ import { MapPreview } from './MapPreview';
 import { StatisticsCard } from './StatisticsCard';
 
 /** Leaves room for the chart, whose cursor moves a marker on the map. */
-const MAP_HEIGHT_RATIO = 0.44;
+const MAP_HEIGHT_RATIO = 0.42;
 /** The content reaches the header's buttons when this much of the map is left. */
 const HEADER_CLEARANCE = 130;
 const LONG_NAME_LENGTH = 40;

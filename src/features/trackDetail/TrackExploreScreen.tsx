@@ -9,6 +9,7 @@ import type { PointOfInterest } from '@core/map/pointOfInterest';
 import { getTrackPosition } from '@core/track/trackQueries';
 import { BottomPanel, PANEL_OVERLAP } from '@features/common/BottomPanel';
 import { ElevationChart } from '@features/common/chart/ElevationChart';
+import { SCALE_BAR_HEIGHT } from '@features/common/map/MapFooter';
 import { MapStyleButton } from '@features/common/map/MapStyleButton';
 import { MapTopBar } from '@features/common/map/MapTopBar';
 import { PointBanner } from '@features/common/map/PointBanner';
@@ -34,7 +35,7 @@ function TrackExplorer({ summary, track }: OpenTrackProps) {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
-  const fittedCamera = useFittedCamera(summary.bounds, size, PANEL_OVERLAP);
+  const fittedCamera = useFittedCamera(summary.bounds, size, PANEL_OVERLAP + SCALE_BAR_HEIGHT);
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [cursorM, setCursorM] = useState<number | null>(null);

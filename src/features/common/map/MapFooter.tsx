@@ -16,6 +16,8 @@ import mapboxLogo from '../../../../assets/images/mapbox-logo.png';
 import { MapCreditRows } from './MapCreditRows';
 import type { MapStyleNotice } from './useMapStyle';
 
+/** What the scale bar adds above the attribution on an interactive map. */
+export const SCALE_BAR_HEIGHT = 28;
 const SCALE_BAR_MAX_WIDTH = 84;
 const HIT_SLOP = 14;
 
