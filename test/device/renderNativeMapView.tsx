@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { NativeMapView } from '@device/NativeMapView';
 import type { MapMarker, MapViewProps } from '@services/mapView';
+import { createMapViewProps } from '@test/mapViewProps';
 
 import { nativeMap } from './mapLibreMock';
 
@@ -46,25 +47,7 @@ export function renderNativeMapView(overrides: Partial<MapViewProps> = {}) {
   nativeMap.setSourceVisibility.mockResolvedValue(undefined);
   nativeMap.getViewState.mockResolvedValue(VIEW_STATE);
   nativeMap.queryRenderedFeatures.mockResolvedValue([]);
-  const props: MapViewProps = {
-    styleId: 'outdoors',
-    backgroundColor: '#F3EEE3',
-    isTerrainVisible: true,
-    sources: { track: createSource() },
-    layers: [],
-    images: {},
-    markers: [],
-    camera: { center: { lat: 28, lon: 85 }, zoom: 14, durationMs: 0 },
-    isInteractive: true,
-    queryLayerIds: [],
-    onVisibleFeaturesChange: jest.fn(),
-    onViewportChange: jest.fn(),
-    onUserGesture: jest.fn(),
-    onPress: jest.fn(),
-    onStyleLoad: jest.fn(),
-    onStyleError: jest.fn(),
-    ...overrides,
-  };
+  const props = createMapViewProps({ sources: { track: createSource() }, ...overrides });
   render(<NativeMapView {...props} />);
 
   function updateProps(changes: Partial<MapViewProps>) {

@@ -7,7 +7,7 @@ test.each([
   [-30, 0, 0],
   [1, 0, 0],
   [5, 1, 2],
-  [11, 2, 3],
+  [10, 2, 3],
   [25, 3, 4],
   [40, 4, 4],
 ])('classes a grade of %d percent as %d on foot and %d by bike', async (grade, hiking, cycling) => {

@@ -22,7 +22,9 @@ interface GradeBand {
 
 /** Returns 0 for flat or descending ground, then 1 to 4 from the gentlest climb to the steepest. */
 function getGradeClass(gradePercent: number, profile: Profile): number {
-  return GRADE_LIMITS_PERCENT[profile].filter((limit) => gradePercent >= limit).length;
+  // Without rounding, floating-point error puts a grade of exactly 10% below its limit.
+  const roundedPercent = Math.round(gradePercent * 10) / 10;
+  return GRADE_LIMITS_PERCENT[profile].filter((limit) => roundedPercent >= limit).length;
 }
 
 /** Divides a range into at most `maxStepCount` steps and merges neighbours of the same class. */
